@@ -1,0 +1,14 @@
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Card, CardRow } from './Card';
+export { Chip } from './Chip';
+export { Dialog } from './Dialog';
+export { FieldError } from './FieldError';
+export { IconButton } from './IconButton';
+export { Photo } from './Photo';
+export { Screen } from './Screen';
+export { Text, type Tone } from './Text';
+export { TextField } from './TextField';
+export { TextLink } from './TextLink';
+export { VerdictChip } from './VerdictChip';

@@ -1,0 +1,3 @@
+export * from './endpoints';
+export { ApiError, toApiError, type FailureCode } from './errors';
+export { forgetSession, onRegistration } from './session';

@@ -1,0 +1,2 @@
+/** The browser sets the type itself, with the boundary. */
+export const MULTIPART_HEADERS: Record<string, string> = {};
