@@ -7,6 +7,7 @@ export * from './money.ts';
 export * from './price-input.ts';
 export * from './profit.ts';
 export * from './requests.ts';
+export * from './saved-scan.ts';
 export * from './server.ts';
 export * from './text.ts';
 export * from './verdict.ts';
