@@ -1,0 +1,97 @@
+import type { Category } from '@thrift/core';
+import type { Catalog } from '../../knowledge/catalog.ts';
+import { toKey } from '../../knowledge/phrase-index.ts';
+import type { Brand, ItemType, ProductLine } from '../../knowledge/schema.ts';
+import { best, covers, lengthOf, type Mentions, type Span, type TypeMention } from './mentions.ts';
+import { CATEGORIES, GROUPS } from './tables.ts';
+
+export interface TypeClues {
+  category: Category;
+  brands: Brand[];
+  lines: ProductLine[];
+  /** Words taken by a brand, line or subject: "Polo" in "Polo Ralph Lauren" is no polo shirt. */
+  names: Span[];
+}
+
+/** Points for a mention; the one with most is the head noun, if it has any. */
+const POINTS = {
+  named: 3,
+  vague: 1.6,
+  severalWords: 0.5,
+  inCategory: 1.5,
+  outOfCategory: -1.5,
+  brandMakesIt: 1,
+  lineIsOne: 1,
+  titledMedium: 1.5,
+  echoed: 0.4,
+  modifiesNext: -1.6,
+  inAside: -2.2,
+  inName: -4.5,
+  usualType: 3.2,
+};
+
+export function isInCategory(type: ItemType, category: Category): boolean {
+  return type.category === (category === 'vintage_clothing' ? 'modern_clothing' : category);
+}
+
+function pointsFor(mention: TypeMention, { types, asideAt }: Mentions, clues: TypeClues): number {
+  const { group } = mention.entry;
+  const others = types.filter((other) => other.start !== mention.start);
+  const inName = (span: Span): boolean => clues.names.some((name) => covers(name, span));
+  const fits = isInCategory(mention.entry, clues.category);
+  const signs: [boolean, number][] = [
+    [true, mention.vague ? POINTS.vague : POINTS.named],
+    [lengthOf(mention) > 1 && !mention.vague, POINTS.severalWords],
+    [clues.category !== 'other', fits ? POINTS.inCategory : POINTS.outOfCategory],
+    [clues.brands.some((brand) => brand.makes.has(group)), POINTS.brandMakesIt],
+    [clues.lines.some((line) => line.group === group), POINTS.lineIsOne],
+    [GROUPS[group].titled && !mention.vague, POINTS.titledMedium],
+    [others.some((other) => other.entry.group === group), POINTS.echoed],
+    [
+      others.some((other) => other.start > mention.start && other.start <= mention.end && !inName(other)),
+      POINTS.modifiesNext,
+    ],
+    [mention.start > asideAt, POINTS.inAside],
+    [inName(mention), POINTS.inName],
+  ];
+  return signs.reduce((sum, [holds, points]) => sum + (holds ? points : 0), 0);
+}
+
+/** "Jacket" becomes "denim jacket" when the title says denim, or names that type, anywhere. */
+function narrow(head: TypeMention, mentions: Mentions, clues: TypeClues, catalog: Catalog): ItemType {
+  if (lengthOf(head) > 1) return head.entry;
+  const isFree = (span: Span): boolean =>
+    span.start < Math.max(mentions.asideAt, head.end) && !clues.names.some((name) => covers(name, span));
+  const headKey = toKey(head.entry.name);
+  const isPlain = GROUPS[head.entry.group].plainType === head.entry.name;
+  const named = mentions.types
+    .filter(
+      (other) => isFree(other) && (toKey(other.entry.name).endsWith(headKey) || (isPlain && !other.vague)),
+    )
+    .map((other) => other.entry);
+  const composed = mentions.words.flatMap((word, start) =>
+    isFree({ start, end: start + 1 })
+      ? (catalog.types.byKey.get(word + head.key) ?? catalog.types.byKey.get(word + headKey) ?? [])
+      : [],
+  );
+  return (
+    [...named, ...composed].find((type) => type !== head.entry && type.group === head.entry.group) ??
+    head.entry
+  );
+}
+
+export interface PickedType {
+  type: ItemType;
+  /** Null where the category, not the title, gave the type. */
+  mention: TypeMention | null;
+}
+
+export function pickType(mentions: Mentions, clues: TypeClues, catalog: Catalog): PickedType | null {
+  const points = (mention: TypeMention): number => pointsFor(mention, mentions, clues);
+  const head = best(mentions.types, points);
+  const usual = catalog.types.get(CATEGORIES[clues.category].usualType ?? '');
+  if (head && points(head) > (usual && !isInCategory(head.entry, clues.category) ? POINTS.usualType : 0.5)) {
+    return { type: narrow(head, mentions, clues, catalog), mention: head };
+  }
+  return usual ? { type: usual, mention: null } : null;
+}

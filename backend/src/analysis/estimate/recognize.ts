@@ -1,0 +1,170 @@
+import type { Category, Condition } from '@thrift/core';
+import type { Catalog } from '../../knowledge/catalog.ts';
+import { describeYears, parseEra, type Years } from '../../knowledge/era.ts';
+import { toKey, type PhraseMatch } from '../../knowledge/phrase-index.ts';
+import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
+import { covers, findMentions, lengthOf, type Mentions, type Span } from './mentions.ts';
+import {
+  lookUpBrand,
+  pickBrand,
+  pickLine,
+  pickSubject,
+  plainTypeOf,
+  plausibleLines,
+  typeOfLine,
+} from './pick-names.ts';
+import { pickType, type PickedType } from './pick-type.ts';
+import type { PriceWord } from './tables.ts';
+import { findCondition, findLot, findPriceWords, type Lot } from './title-facts.ts';
+import type { ItemDescription } from './types.ts';
+
+export interface RecognizedItem {
+  type: ItemType | null;
+  brand: Brand | null;
+  line: ProductLine | null;
+  subject: Subject | null;
+  category: Category;
+  years: Years | null;
+  /** Known from the type, or else from the line. */
+  group: Group | null;
+  /** A brand was given that the catalog does not list. */
+  unlistedBrand: string | null;
+  /** The description dates the item itself; otherwise `years` are those in which its kind was made. */
+  isDated: boolean;
+  condition: Condition | null;
+  priceWords: PriceWord[];
+  lot: Lot | null;
+  /** How many of the title's words the catalog does not know. */
+  unknownWords: number;
+}
+
+const NO_BRAND = new Set([
+  '',
+  'unbranded',
+  'nobrand',
+  'none',
+  'unknown',
+  'generic',
+  'na',
+  'other',
+  'vintage',
+  'handmade',
+]);
+const HARDWARE_WORDS =
+  /^(?:\d+[gt]b|[gt]b|xl|slim|pro|lite|oled|bundle|edition|handheld|model|working|works)$/;
+
+/** "Halo 3 Xbox 360" names a console but is a game: it holds a title, and nothing said of hardware. */
+function isGameFor(line: PhraseMatch<ProductLine>, mentions: Mentions, category: Category): boolean {
+  if (line.entry.group !== 'consoles') return false;
+  if (mentions.words.some((word) => HARDWARE_WORDS.test(word)) || mentions.asideAt === line.end) return false;
+  const startsAt = Math.min(line.start, ...mentions.brands.map((brand) => brand.start));
+  return category === 'toys_games' || mentions.subjects.length > 0 || startsAt > 1;
+}
+
+function yearsMade(sources: (Pick<Brand, 'firstYear' | 'lastYear'> | null)[]): Years | null {
+  const lasts = sources.flatMap((source) => source?.lastYear ?? []);
+  if (lasts.length === 0) return null;
+  const firsts = sources.flatMap((source) => source?.firstYear ?? []);
+  const to = Math.min(...lasts);
+  const from = Math.max(...firsts);
+  return { from: firsts.length > 0 && from <= to ? from : null, to };
+}
+
+function categoryOf(chosen: Category, type: ItemType | null, isVintage: boolean): Category {
+  if (chosen !== 'other' || !type) return chosen;
+  return type.category === 'modern_clothing' && isVintage ? 'vintage_clothing' : type.category;
+}
+
+function identify(
+  mentions: Mentions,
+  typedBrand: Brand | null,
+  category: Category,
+  catalog: Catalog,
+): { picked: PickedType | null; line: PhraseMatch<ProductLine> | undefined } {
+  const lines = plausibleLines(mentions, typedBrand, catalog);
+  const sureBrands = mentions.brands.filter((match) => !match.entry.ordinary || lengthOf(match) > 1);
+  const names = [...sureBrands, ...lines, ...mentions.subjects].filter(
+    (name) => !mentions.types.some((type) => covers(type, name)),
+  );
+  const brands = [typedBrand ?? [], sureBrands.map((match) => match.entry)].flat();
+  const picked = pickType(
+    mentions,
+    { category, brands, lines: lines.map(({ entry }) => entry), names },
+    catalog,
+  );
+  const line = pickLine(lines, mentions, picked, category, catalog);
+  if (picked) return { picked, line };
+
+  const platform = line ?? lines.find((match) => match.entry.group === 'consoles');
+  if (platform && (!line || isGameFor(platform, mentions, category))) {
+    return { picked: { type: plainTypeOf('video_games', catalog), mention: null }, line: undefined };
+  }
+  const type = line && typeOfLine(line.entry, catalog);
+  return { picked: type ? { type, mention: null } : null, line };
+}
+
+/** Works out what a title describes. The category `other` means that none was chosen. */
+export function recognize(
+  description: ItemDescription,
+  catalog: Catalog,
+  thisYear: number = new Date().getFullYear(),
+): RecognizedItem {
+  const mentions = findMentions(description.title, catalog);
+  const typed = NO_BRAND.has(toKey(description.brand ?? '')) ? null : description.brand;
+  const typedBrand = typed ? lookUpBrand(typed, catalog) : null;
+  const { picked, line: lineMatch } = identify(mentions, typedBrand, description.category, catalog);
+  const type = picked?.type ?? null;
+  const line = lineMatch?.entry ?? null;
+  const group = type?.group ?? line?.group ?? null;
+
+  const brandMatch = pickBrand(mentions, picked, description.category, catalog);
+  // A typed brand stands against a stray everyday word in the title.
+  const titleBrand = typed && brandMatch?.entry.ordinary ? null : brandMatch?.entry;
+  const candidates = [typedBrand, catalog.brands.get(line?.brand ?? ''), titleBrand].flatMap(
+    (brand) => brand ?? [],
+  );
+  const brand = candidates.find(({ makes }) => group && makes.has(group)) ?? candidates[0] ?? null;
+
+  const taken: Span[] = [lineMatch ?? [], mentions.brands.filter((match) => match.entry === brand)].flat();
+  const subject = pickSubject(mentions, group, taken);
+  const names = [
+    ...taken,
+    ...mentions.idioms,
+    ...mentions.subjects.filter((match) => match.entry === subject),
+  ];
+  const outside = (spans: Span[]): string[] =>
+    mentions.words.map((word, start) =>
+      spans.some((span) => covers(span, { start, end: start + 1 })) ? '_' : word,
+    );
+  const freeWords = outside(names);
+
+  const stated = parseEra(description.era ?? '', thisYear) ?? parseEra(freeWords.join(' '), thisYear);
+  const years = stated ?? yearsMade([line, type, brand]);
+  const head = picked?.mention;
+  const isPlural = Boolean(head && !head.key.endsWith('s') && mentions.words[head.end - 1]?.endsWith('s'));
+  // "Leather" is already in the price of a leather jacket.
+  const typeWords = type?.name.toLowerCase().split(' ') ?? [];
+  const priced = mentions.words.flatMap((word, start) =>
+    typeWords.includes(word) ? { start, end: start + 1 } : [],
+  );
+
+  return {
+    type,
+    brand,
+    line,
+    subject,
+    category: categoryOf(
+      description.category,
+      type ?? (group && plainTypeOf(group, catalog)),
+      describeYears(years, thisYear).isVintage,
+    ),
+    years,
+    group,
+    unlistedBrand: typedBrand ? null : typed,
+    isDated: stated !== null,
+    condition: description.condition ?? findCondition(mentions.words, names),
+    priceWords: findPriceWords(mentions.words, group, [...names, ...priced, ...(head ? [head] : [])]),
+    lot: findLot(freeWords, isPlural),
+    unknownWords: outside([...names, ...mentions.types]).filter((word) => word !== '_').length,
+  };
+}

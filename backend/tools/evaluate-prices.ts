@@ -1,0 +1,38 @@
+// Scores the estimator on real sales. Each source is priced with a calibration fitted to the other sources.
+import { createEstimator } from '../src/analysis/estimate/estimator.ts';
+import { loadCatalog } from '../src/knowledge/catalog.ts';
+import { salesFromArguments } from './prices/arguments.ts';
+import { fitCalibration, observe } from './prices/fit.ts';
+import { groupBy } from './prices/listings.ts';
+import { score, type Outcome } from './prices/score.ts';
+
+const sales = salesFromArguments('eval:prices');
+const catalog = loadCatalog();
+const observations = observe(sales, catalog);
+
+const outcomes = [...groupBy(sales, ({ source }) => source)].flatMap(([source, own]) => {
+  const others = observations.filter(({ sale }) => sale.source !== source);
+  // A file of one source is scored with the saved calibration.
+  const estimate = createEstimator(catalog, others.length > 0 ? fitCalibration(others) : undefined);
+  return own.map((sale) => ({ sale, estimate: estimate(sale) }));
+});
+
+function report(title: string, keyOf: (outcome: Outcome) => string): void {
+  const percent = (share: number): string => `${Math.round(share * 100)}%`;
+  console.log(
+    `\n| ${title} | Sales | RMSLE | Category median's | Within 2× | Range holds | High ÷ low | Medium or better |`,
+  );
+  console.log(`|${'---|'.repeat(8)}`);
+  for (const [key, group] of [...groupBy(outcomes, keyOf)].sort(([a], [b]) => a.localeCompare(b))) {
+    const { sales: count, rmsle, baseline, within2x, rangeHolds, highOverLow } = score(group);
+    const sure = group.filter(({ estimate }) => estimate.confidence !== 'low').length;
+    const cells = [rmsle.toFixed(3), baseline.toFixed(3), percent(within2x), percent(rangeHolds)];
+    console.log(`| ${[key, count, ...cells, highOverLow.toFixed(1), percent(sure / count)].join(' | ')} |`);
+  }
+}
+
+report('Overall', () => 'all');
+report('Confidence', ({ estimate }) => estimate.confidence);
+report('Category', ({ sale }) => sale.category);
+report('Source', ({ sale }) => sale.source);
+report('Source and confidence', ({ sale, estimate }) => `${sale.source}, ${estimate.confidence}`);
