@@ -5,7 +5,7 @@ const mapValues = (tokens, convert) =>
 const px = (points) => `${points}px`;
 const rem = (points) => `${points / 16}rem`;
 const steps = [
-  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 36, 40, 48,
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 36, 40, 44, 48,
 ];
 
 /** @type {import('tailwindcss').Config} */

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { appraisalSchema, type Appraisal } from './analysis.ts';
+import { toSearchQuery } from './ebay.ts';
 import { PHOTO_SLOTS, verdictSchema } from './item.ts';
 import { usdSchema } from './money.ts';
 import { DEFAULT_SHIPPING_USD } from './profit.ts';
 import { ANSWER_KEPT_MS, type Correction } from './requests.ts';
+import { foldText } from './text.ts';
 import { capVerdict, verdictFor } from './verdict.ts';
 
 export const HISTORY_LIMIT = 50;
@@ -85,6 +87,24 @@ export function withAppraisal(scan: SavedScan, appraisal: Appraisal): SavedScan 
     ...appraisalSchema.parse(appraisal),
     shippingUsd: ownShipping ? scan.shippingUsd : DEFAULT_SHIPPING_USD[appraisal.category],
     priceOutdated: false,
+  });
+}
+
+/** A correction for which no new estimate could be had: the words and the search change, the figures do not. */
+export function withCorrection(scan: SavedScan, correction: Correction): SavedScan {
+  const { title, brand, era, condition } = correction;
+  const renamed = title !== scan.title || brand !== scan.brand;
+  const namesBrand = brand === null || foldText(title).includes(foldText(brand));
+  return judged({
+    ...scan,
+    ...correction,
+    ...(renamed && {
+      searchQuery: toSearchQuery(namesBrand ? title : `${brand} ${title}`),
+      broaderQuery: null,
+    }),
+    ...(era !== scan.era && { isVintage: false, vintageLabel: null }),
+    conditionAssumed: scan.conditionAssumed && condition === scan.condition,
+    priceOutdated: true,
   });
 }
 

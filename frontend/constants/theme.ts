@@ -44,3 +44,5 @@ export const typeScale = {
 
 /** On a wide window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 480;
+
+export const floatingShadow = '0 6px 24px rgba(26, 51, 46, 0.16)';

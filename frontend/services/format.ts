@@ -24,3 +24,9 @@ export function formatPercent(percent: number): string {
 export function formatPriceInput(amount: Usd): string {
   return getLocales()[0].decimalSeparator === ',' ? amount.replace('.', ',') : amount;
 }
+
+export function formatTime(time: Date): string {
+  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric', minute: '2-digit' }).format(
+    time,
+  );
+}

@@ -17,3 +17,7 @@ export function goBack(fallback: Href = ROUTES.scan): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+export function goToScan(): void {
+  router.dismissTo(ROUTES.scan);
+}

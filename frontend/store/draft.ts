@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { newId } from '@/services/ids';
 import { deletePhotos } from '@/services/photos';
-import { useHistory } from './history';
+import { findScan, photosInHistory, useHistory } from './history';
 import { persisted } from './persisted';
 
 const slotSchema = z.enum(PHOTO_SLOTS);
@@ -13,7 +13,7 @@ const draftSchema = z.object({
   scanId: z.uuid(),
   photos: z.partialRecord(slotSchema, z.string()),
   category: categorySchema,
-  /** This very draft was uploaded and no refusal came back, so its answer may be waiting. */
+  /** Analyze was tapped on this very draft, so its answer may be waiting on the server. */
   sent: z.boolean(),
   /** The slot that the open camera or gallery is for, in case Android kills the app meanwhile. */
   pickingSlot: slotSchema.nullable(),
@@ -38,13 +38,15 @@ async function change(changes: Partial<Draft>): Promise<void> {
   const before = draftPhotoNames(useDraft.getState());
   useDraft.setState(changes);
   const draft = useDraft.getState();
-  const inUse = [...draftPhotoNames(draft), ...useHistory.getState().scans.flatMap((scan) => scan.photoUris)];
+  const inUse = [...draftPhotoNames(draft), ...photosInHistory()];
   const dropped = before.filter((name) => !inUse.includes(name));
   await Promise.allSettled([stored.write(draft), dropped.length > 0 && deletePhotos(dropped)]);
 }
 
+/** Call after the history has loaded: the app may have been killed between saving a scan and clearing its draft. */
 export async function loadDraft(): Promise<void> {
-  useDraft.setState((await stored.read()) ?? emptyDraft());
+  const draft = await stored.read();
+  useDraft.setState(draft && !findScan(draft.scanId) ? draft : emptyDraft());
 }
 
 export function setDraftPhoto(slot: PhotoSlot, name: string | null): Promise<void> {
@@ -72,3 +74,10 @@ export function renewScanId(): Promise<void> {
 export function resetDraft(): Promise<void> {
   return change(emptyDraft());
 }
+
+// The draft of a scan that could not be written is kept, as the way to fetch that answer again for free.
+// It has done its job once the scan is written or deleted.
+useHistory.subscribe((now, before) => {
+  const { scanId } = useDraft.getState();
+  if (before.unsavedIds.includes(scanId) && !now.unsavedIds.includes(scanId)) void resetDraft();
+});

@@ -31,6 +31,10 @@ export function useScan(id: string): SavedScan | undefined {
   return useHistory((state) => state.scans.find((scan) => scan.id === id));
 }
 
+export function photosInHistory(): string[] {
+  return useHistory.getState().scans.flatMap((scan) => scan.photoUris);
+}
+
 async function storedKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
 }
@@ -72,7 +76,8 @@ async function remove(scans: SavedScan[]): Promise<void> {
     scans: state.scans.filter((scan) => !ids.includes(scan.id)),
     unsavedIds: state.unsavedIds.filter((id) => !ids.includes(id)),
   }));
-  await deletePhotos(scans.flatMap((scan) => scan.photoUris));
+  const inUse = photosInHistory();
+  await deletePhotos(scans.flatMap((scan) => scan.photoUris).filter((name) => !inUse.includes(name)));
 }
 
 /** Resolves to whether the scan reached the device's storage. It is in the list either way. */

@@ -1,9 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { TagMotif } from './TagMotif';
 import { Text } from './Text';
@@ -40,7 +42,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const tabBarSpace = useTabBarSpace();
-  const bottomSpace = inTabs ? tabBarSpace : Math.max(insets.bottom, space.row);
+  const restingSpace = inTabs ? tabBarSpace : Math.max(insets.bottom, space.row);
+  const bottomSpace = useKeyboardOpen() ? space.row : restingSpace;
   const content = (
     <>
       {title !== undefined && (
@@ -70,14 +73,14 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <FormScroll>
             <View
               className="grow gap-section px-screen"
               style={{ paddingBottom: footer ? space.section : bottomSpace + space.row }}
             >
               {content}
             </View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View className="flex-1 gap-section px-screen">{content}</View>
         )}

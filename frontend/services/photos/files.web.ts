@@ -3,10 +3,11 @@ import { createStore, delMany, get, keys, set } from 'idb-keyval';
 const store = createStore('thrift-scanner', 'photos');
 const objectUrls = new Map<string, string>();
 
-export async function writePhoto(name: string, sourceUri: string): Promise<void> {
+/** Takes the data address that `shrinkToJpeg` gives on the web. */
+export async function writePhoto(name: string, dataUri: string): Promise<void> {
   // Bytes, because Safari's private windows refuse to store a Blob.
-  await set(name, await (await fetch(sourceUri)).arrayBuffer(), store);
-  URL.revokeObjectURL(sourceUri);
+  const text = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+  await set(name, Uint8Array.from(text, (byte) => byte.charCodeAt(0)).buffer, store);
 }
 
 export async function photoPart(name: string): Promise<Blob | null> {

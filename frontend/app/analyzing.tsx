@@ -1,0 +1,1 @@
+export { AnalyzingScreen as default } from '@/components/analyzing/AnalyzingScreen';

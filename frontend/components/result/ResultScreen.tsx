@@ -1,0 +1,51 @@
+import type { SavedScan } from '@thrift/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { MarketTable } from '@/components/markets/MarketTable';
+import { SearchSheet } from '@/components/search/SearchSheet';
+import { Screen, Text } from '@/components/ui';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { goBack } from '@/services/routes';
+import { Identity } from './Identity';
+import { ItemFacts } from './ItemFacts';
+import { ProfitPanel } from './ProfitPanel';
+import { Reasons } from './Reasons';
+import { ResultActions } from './ResultActions';
+import { ResultFooter } from './ResultFooter';
+import { ResultWarnings } from './ResultWarnings';
+import { TypingBar } from './TypingBar';
+import { VerdictCard } from './VerdictCard';
+
+export function ResultScreen({ scan }: { scan: SavedScan }): ReactElement {
+  const [editingSearch, setEditingSearch] = useState(false);
+  const typingPrice = useKeyboardOpen() && !editingSearch;
+
+  return (
+    <Screen
+      canvas
+      onBack={() => goBack()}
+      actions={<ResultActions scan={scan} />}
+      footer={
+        typingPrice ? (
+          <TypingBar scan={scan} />
+        ) : (
+          <ResultFooter scan={scan} onEditSearch={() => setEditingSearch(true)} />
+        )
+      }
+    >
+      <View className="gap-row">
+        <Identity scan={scan} />
+        <ResultWarnings scan={scan} />
+        <VerdictCard scan={scan} />
+        <Text variant="caption" tone="muted" className="-my-1 text-center">
+          An estimate, not a guaranteed sale price.
+        </Text>
+        <ProfitPanel scan={scan} />
+      </View>
+      <ItemFacts scan={scan} />
+      <Reasons scan={scan} />
+      <MarketTable scan={scan} />
+      {editingSearch && <SearchSheet scan={scan} onClose={() => setEditingSearch(false)} />}
+    </Screen>
+  );
+}
