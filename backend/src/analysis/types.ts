@@ -27,6 +27,8 @@ export interface Analyzer {
 
 export interface AnalyzerSettings {
   modelDir: string;
+  /** Where the image model is downloaded from, once. */
+  hubUrl: string;
   visionModel: { url: string; name: string } | null;
   search: { url: string; readListingPages: boolean } | null;
 }

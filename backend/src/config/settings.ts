@@ -62,6 +62,7 @@ const variablesSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: folder.default(USER_DIRS.data),
   MODEL_DIR: folder.default(USER_DIRS.cache),
+  HF_ENDPOINT: baseUrl.default('https://huggingface.co'),
   MONGODB_URI: z
     .string()
     .regex(/^mongodb(\+srv)?:\/\/./, 'must start with mongodb:// or mongodb+srv://')
@@ -123,6 +124,7 @@ export function loadSettings(env: NodeJS.ProcessEnv): Settings {
     webApiUrl: variables.EXPO_PUBLIC_API_URL ?? null,
     analyzer: {
       modelDir: variables.MODEL_DIR,
+      hubUrl: variables.HF_ENDPOINT,
       visionModel: VISION_MODEL_URL && VISION_MODEL ? { url: VISION_MODEL_URL, name: VISION_MODEL } : null,
       search: SEARCH_URL ? { url: SEARCH_URL, readListingPages: variables.LISTING_PAGES } : null,
     },

@@ -1,0 +1,29 @@
+import { fromPixels, toPixels } from '../photo.ts';
+import type { Network } from '../runtime.ts';
+import type { Pixels } from '../types.ts';
+
+const SIDE = 224;
+const PATCH = 16;
+const PATCHES_PER_ROW = SIDE / PATCH;
+const PATCH_VALUES = 3 * PATCH * PATCH;
+
+export function toUnitLength(vector: Float32Array): Float32Array {
+  const length = Math.hypot(...vector);
+  return vector.map((value) => value / length);
+}
+
+/** The whole photo is squeezed into the square, as in the model's training. */
+export async function embedPhoto(encoder: Network, photo: Pixels): Promise<Float32Array> {
+  const { data } = await toPixels(fromPixels(photo).resize(SIDE, SIDE, { fit: 'fill', kernel: 'cubic' }));
+  const patches = new Float32Array(data.length);
+  for (let y = 0; y < SIDE; y++) {
+    for (let x = 0; x < SIDE; x++) {
+      const patch = Math.floor(y / PATCH) * PATCHES_PER_ROW + Math.floor(x / PATCH);
+      const place = patch * PATCH_VALUES + (y % PATCH) * PATCH + (x % PATCH);
+      for (let channel = 0; channel < 3; channel++) {
+        patches[place + channel * PATCH * PATCH] = data[3 * (y * SIDE + x) + channel]! / 127.5 - 1;
+      }
+    }
+  }
+  return toUnitLength((await encoder(patches, [1, PATCHES_PER_ROW ** 2, PATCH_VALUES])).values);
+}
