@@ -1,14 +1,14 @@
 // Scores the estimator on real sales. Each source is priced with a calibration fitted to the other sources.
 import { createEstimator } from '../src/analysis/estimate/estimator.ts';
 import { loadCatalog } from '../src/knowledge/catalog.ts';
-import { salesFromArguments } from './prices/arguments.ts';
+import { readArguments } from './prices/arguments.ts';
 import { fitCalibration, observe } from './prices/fit.ts';
 import { groupBy } from './prices/listings.ts';
 import { score, type Outcome } from './prices/score.ts';
 
-const sales = salesFromArguments('eval:prices');
+const { sales, isEveryday } = readArguments('eval:prices');
 const catalog = loadCatalog();
-const observations = observe(sales, catalog);
+const observations = observe(sales.filter(isEveryday), catalog);
 
 const outcomes = [...groupBy(sales, ({ source }) => source)].flatMap(([source, own]) => {
   const others = observations.filter(({ sale }) => sale.source !== source);
@@ -31,8 +31,11 @@ function report(title: string, keyOf: (outcome: Outcome) => string): void {
   }
 }
 
+const marketOf = ({ sale }: Outcome): string => (isEveryday(sale) ? 'everyday' : 'niche');
+
 report('Overall', () => 'all');
-report('Confidence', ({ estimate }) => estimate.confidence);
-report('Category', ({ sale }) => sale.category);
+report('Market', marketOf);
+report('Confidence', (outcome) => `${marketOf(outcome)}, ${outcome.estimate.confidence}`);
+report('Category', (outcome) => `${marketOf(outcome)}, ${outcome.sale.category}`);
 report('Source', ({ sale }) => sale.source);
 report('Source and confidence', ({ sale, estimate }) => `${sale.source}, ${estimate.confidence}`);

@@ -26,6 +26,12 @@ function fullDecade(digits: string): number {
   return Number(digits) + (Number(digits) <= 10 ? 2000 : 1900);
 }
 
+/** "1998–02" runs into the next century, but "2019-05" is a month. */
+function nextYearEnding(year: number, ending: number): number {
+  const ahead = (ending - (year % 100) + 100) % 100;
+  return ending < year % 100 && ahead > 30 ? year : year + ahead;
+}
+
 /** Reads an era as people write it: "1964", "90s", "1980's", "1949–90", "before 1997", "Y2K", "vintage". */
 export function parseEra(text: string, thisYear: number): Years | null {
   const era = text.toLowerCase().replace(/['’]/g, '');
@@ -35,7 +41,7 @@ export function parseEra(text: string, thisYear: number): Years | null {
     if (decade) return { from: fullDecade(decade), to: fullDecade(decade) + 9 };
     return {
       from: Number(year),
-      to: Math.max(Number(year), Number(`${year?.slice(0, 2)}${shortEnd ?? ''}`)),
+      to: shortEnd ? nextYearEnding(Number(year), Number(shortEnd)) : Number(year),
     };
   });
   if (spans.length === 0) {
@@ -45,7 +51,8 @@ export function parseEra(text: string, thisYear: number): Years | null {
   }
   const from = Math.min(...spans.map((span) => span.from));
   const to = Math.max(...spans.map((span) => span.to));
-  if (/\b(?:earlier|older|before|pre)\b/.test(era)) return { from: null, to };
+  if (/\b(?:before|pre)\b/.test(era)) return { from: null, to: from };
+  if (/\b(?:earlier|older)\b/.test(era)) return { from: null, to };
   if (/\b(?:later|newer|after|since)\b/.test(era)) return { from, to: null };
   return { from, to };
 }

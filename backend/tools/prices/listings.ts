@@ -14,7 +14,7 @@ export type Sale = z.infer<typeof listingSchema>;
 /** Older prices are not today's. */
 const FIRST_YEAR = 2017;
 
-export function readSales(file: string, skippedSources: string[]): Sale[] {
+export function readSales(file: string): Sale[] {
   return readFileSync(file, 'utf8')
     .split('\n')
     .flatMap((line, at) => {
@@ -23,8 +23,7 @@ export function readSales(file: string, skippedSources: string[]): Sale[] {
       if (!data) throw new Error(`${file}, line ${at + 1}: ${z.prettifyError(error)}`);
       return data;
     })
-    .filter(({ kind, year }) => kind === 'sold' && year >= FIRST_YEAR)
-    .filter(({ source }) => !skippedSources.some((skipped) => source.includes(skipped)));
+    .filter(({ kind, year }) => kind === 'sold' && year >= FIRST_YEAR);
 }
 
 export function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string): Map<string, Row[]> {

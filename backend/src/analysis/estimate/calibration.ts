@@ -4,7 +4,17 @@ import * as z from 'zod';
 import { KNOWLEDGE_DIR } from '../../config/paths.ts';
 
 /** The parts of a guide price whose strength is measured against real sales. */
-export const termSchema = z.enum(['type', 'brand', 'line', 'subject', 'words', 'era', 'lot', 'newness']);
+export const termSchema = z.enum([
+  'type',
+  'brand',
+  'prestige',
+  'line',
+  'subject',
+  'words',
+  'era',
+  'lot',
+  'newness',
+]);
 /** The most specific thing that a guide price rests on. `open` is any price that hangs on something unseen. */
 export const basisSchema = z.enum(['line', 'brand', 'type', 'open', 'category']);
 

@@ -1,7 +1,7 @@
 import type { Catalog } from '../../knowledge/catalog.ts';
 import { describeYears } from '../../knowledge/era.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
-import type { Brand, Group } from '../../knowledge/schema.ts';
+import type { Brand, Group, ProductLine } from '../../knowledge/schema.ts';
 import { termSchema, type Basis, type Calibration, type Term } from './calibration.ts';
 import { isAccessory, isKin, plainTypeOf } from './pick-names.ts';
 import { isInCategory } from './pick-type.ts';
@@ -33,6 +33,10 @@ export interface Guide {
 
 /** A label that the guide does not list still beats no label. */
 const UNLISTED_BRAND_FACTOR = 1.15;
+/** Up to this premium a brand is a mall brand, whose plentiful supply wears the premium down. */
+const MASS_MARKET = Math.log(2);
+/** Being new adds little to something that was cheap to begin with. */
+const UNBRANDED_NEWNESS = 0.4;
 const UNCOUNTED_LOT_FACTOR = 1.5;
 const MAX_LOT_FACTOR = 5;
 /** Each further piece of a lot adds less than the one before. */
@@ -92,16 +96,32 @@ function lotEffect({ lot }: RecognizedItem): number {
   return Math.log(Math.min(lot.count ** (lot.isPack ? PACK_POWER : LOT_POWER), MAX_LOT_FACTOR));
 }
 
-function findSilverCoin({ type, years, isDated }: RecognizedItem): SilverCoin | null {
-  const latest = isDated ? years?.to : null;
-  if (!latest) return null;
-  const earliest = years?.from ?? Infinity;
+function newnessEffect({ condition, group, brand, line }: RecognizedItem): number {
+  const whenNew = Math.log(CONDITIONS.new.factor);
+  const share = Math.max(Math.log(CONDITIONS[condition ?? 'good'].factor), 0) / whenNew;
+  const isNamed = brand !== null || line !== null || (group !== null && GROUPS[group].titled);
+  return share * (group ? Math.log(GROUPS[group].newFactor) : whenNew) * (isNamed ? 1 : UNBRANDED_NEWNESS);
+}
+
+function lineEffect(line: ProductLine, typical: number, group: Group | null, catalog: Catalog): number {
+  // A line of jackets keeps its premium, not its price, on a pair of pants.
+  const isSameKind = line.group === group || line.type !== null;
   return (
-    SILVER_COINS.find(
-      (coin) =>
-        coin.type === type?.name && coin.firstYear <= earliest && latest <= coin.lastYear && years?.from,
-    ) ?? null
+    Math.log(line.medianUsd) - (isSameKind ? typical : Math.log(plainTypeOf(line.group, catalog).medianUsd))
   );
+}
+
+function findSilverCoin({ type, years, isDated }: RecognizedItem): SilverCoin | null {
+  const { from, to } = years ?? {};
+  if (!isDated || !from || !to) return null;
+  return (
+    SILVER_COINS.find((coin) => coin.type === type?.name && coin.firstYear <= from && to <= coin.lastYear) ??
+    null
+  );
+}
+
+function isOftenFaked({ name, aliases }: Brand): boolean {
+  return [name, ...aliases].some((each) => OFTEN_FAKED.has(toKey(each)));
 }
 
 function hingesOf({ type, line, group, priceWords, lot }: RecognizedItem): string[] {
@@ -141,8 +161,9 @@ export function consultGuide(described: RecognizedItem, catalog: Catalog, thisYe
 
   const unlisted =
     item.unlistedBrand && !(group && GROUPS[group].titled) ? Math.log(UNLISTED_BRAND_FACTOR) : 0;
-  const branded = brand ? brandEffect(brand, item, catalog) : unlisted;
-  const lined = line ? Math.log(line.medianUsd) - typical - branded : 0;
+  // A line's own price has its brand in it.
+  const branded = line ? 0 : brand ? brandEffect(brand, item, catalog) : unlisted;
+  const lined = line ? lineEffect(line, typical, group, catalog) : 0;
   // A gold-coloured piece marked 925 is plated silver.
   const metal = logOf(
     ofKind('silver').some((word) => word.factor > 1) ? ofKind('silver') : ofKind(...METALS),
@@ -150,13 +171,14 @@ export function consultGuide(described: RecognizedItem, catalog: Catalog, thisYe
   const condition = Math.log(CONDITIONS[item.condition ?? 'good'].factor);
   const fault = logOf(ofKind('fault'));
   const hinges = hingesOf(item);
-  const mayBeFake = brand !== null && OFTEN_FAKED.has(toKey(brand.name)) && group !== 'beauty';
+  const mayBeFake = brand !== null && isOftenFaked(brand) && group !== 'beauty';
 
   return {
     level: level + besides(metal, branded + lined) + logOf(ofKind('part', 'copy')),
     terms: {
       type: typical - level,
-      brand: branded,
+      brand: Math.min(branded, MASS_MARKET),
+      prestige: Math.max(branded - MASS_MARKET, 0),
       line: lined,
       subject: subject && !line ? besides(Math.log(subject.factor), branded) : 0,
       words:
@@ -164,8 +186,7 @@ export function consultGuide(described: RecognizedItem, catalog: Catalog, thisYe
         (item.lot || line ? 0 : logOf(ofKind('set'))),
       era: eraEffect(item, thisYear),
       lot: lotEffect(item),
-      // Being new adds little to something that was cheap to begin with.
-      newness: Math.max(condition, 0) * (brand || line || (group && GROUPS[group].titled) ? 1 : 0.4),
+      newness: newnessEffect(item),
     },
     damage: Math.min(condition, fault, 0),
     basis: basisOf(item, hinges.length > 0 || mayBeFake),

@@ -64,9 +64,12 @@ export function findMentions(title: string, catalog: Catalog): Mentions {
   const onlyHinted = hinted.filter(
     (hint) => !named.some((match) => covers(match, hint) && (!match.vague || match.entry === hint.entry)),
   );
-  const brands = outermost(catalog.brands.findIn(words), idioms);
+  // "Nikes" are Nike's, but "champions" are not Champion's.
+  const isSpelledOut = ({ entry, key, start, end }: PhraseMatch<Brand | Subject>): boolean =>
+    !entry.ordinary || words.slice(start, end).join('') === key;
+  const brands = outermost(catalog.brands.findIn(words).filter(isSpelledOut), idioms);
   const lines = catalog.lines.findIn(words);
-  const subjects = outermost(catalog.subjects.findIn(words), idioms);
+  const subjects = outermost(catalog.subjects.findIn(words).filter(isSpelledOut), idioms);
 
   // "7 For All Mankind" and "Gone with the Wind" turn to nothing.
   const names = [...brands, ...lines, ...subjects, ...named];

@@ -19,7 +19,7 @@ const POINTS = {
   vague: 1.6,
   severalWords: 0.5,
   inCategory: 1.5,
-  outOfCategory: -1.5,
+  outOfCategory: -1.7,
   brandMakesIt: 1,
   lineIsOne: 1,
   titledMedium: 1.5,
@@ -42,9 +42,16 @@ function pointsFor(mention: TypeMention, { types, asideAt }: Mentions, clues: Ty
   const signs: [boolean, number][] = [
     [true, mention.vague ? POINTS.vague : POINTS.named],
     [lengthOf(mention) > 1 && !mention.vague, POINTS.severalWords],
-    [clues.category !== 'other', fits ? POINTS.inCategory : POINTS.outOfCategory],
+    [fits && clues.category !== 'other', POINTS.inCategory],
+    // Almost anything can be a collectible.
+    [!fits && clues.category !== 'other' && clues.category !== 'collectibles', POINTS.outOfCategory],
     [clues.brands.some((brand) => brand.makes.has(group)), POINTS.brandMakesIt],
-    [clues.lines.some((line) => line.group === group), POINTS.lineIsOne],
+    [
+      clues.lines.some(
+        (line) => line.group === group || (line.group === 'consoles' && group === 'video_games'),
+      ),
+      POINTS.lineIsOne,
+    ],
     [GROUPS[group].titled && !mention.vague, POINTS.titledMedium],
     [others.some((other) => other.entry.group === group), POINTS.echoed],
     [
@@ -90,7 +97,7 @@ export function pickType(mentions: Mentions, clues: TypeClues, catalog: Catalog)
   const points = (mention: TypeMention): number => pointsFor(mention, mentions, clues);
   const head = best(mentions.types, points);
   const usual = catalog.types.get(CATEGORIES[clues.category].usualType ?? '');
-  if (head && points(head) > (usual && !isInCategory(head.entry, clues.category) ? POINTS.usualType : 0.5)) {
+  if (head && points(head) > (usual && !isInCategory(head.entry, clues.category) ? POINTS.usualType : 0)) {
     return { type: narrow(head, mentions, clues, catalog), mention: head };
   }
   return usual ? { type: usual, mention: null } : null;

@@ -16,6 +16,7 @@ import {
 import { pickType, type PickedType } from './pick-type.ts';
 import type { PriceWord } from './tables.ts';
 import { findCondition, findLot, findPriceWords, type Lot } from './title-facts.ts';
+import { findYears } from './title-years.ts';
 import type { ItemDescription } from './types.ts';
 
 export interface RecognizedItem {
@@ -34,8 +35,6 @@ export interface RecognizedItem {
   condition: Condition | null;
   priceWords: PriceWord[];
   lot: Lot | null;
-  /** How many of the title's words the catalog does not know. */
-  unknownWords: number;
 }
 
 const NO_BRAND = new Set([
@@ -138,7 +137,7 @@ export function recognize(
     );
   const freeWords = outside(names);
 
-  const stated = parseEra(description.era ?? '', thisYear) ?? parseEra(freeWords.join(' '), thisYear);
+  const stated = parseEra(description.era ?? '', thisYear) ?? findYears(freeWords, group, thisYear);
   const years = stated ?? yearsMade([line, type, brand]);
   const head = picked?.mention;
   const isPlural = Boolean(head && !head.key.endsWith('s') && mentions.words[head.end - 1]?.endsWith('s'));
@@ -165,6 +164,5 @@ export function recognize(
     condition: description.condition ?? findCondition(mentions.words, names),
     priceWords: findPriceWords(mentions.words, group, [...names, ...priced, ...(head ? [head] : [])]),
     lot: findLot(freeWords, isPlural),
-    unknownWords: outside([...names, ...mentions.types]).filter((word) => word !== '_').length,
   };
 }

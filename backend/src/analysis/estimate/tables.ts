@@ -24,6 +24,8 @@ const groupRowSchema = z.object({
   /** The group's most ordinary type, which brand factors are measured against. */
   plainType: cell.name,
   vintageFactor: cell.positive,
+  /** A branded new one against a good used one. */
+  newFactor: cell.positive,
   /** Its items have titles of their own, in which any other word can turn up. */
   titled: cell.flag,
   /** Knowing the title still leaves the pressing or the grade open. */

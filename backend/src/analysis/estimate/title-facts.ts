@@ -18,9 +18,7 @@ export function findPriceWords(words: string[], group: Group | null, names: Span
     .filter((match) => applies(match.entry) && isMeant(match, words, names))
     .map((match) => match.entry)
     .sort((a, b) => PRICE_WORDS.entries.indexOf(a) - PRICE_WORDS.entries.indexOf(b));
-  return found
-    .filter((word) => found.find(({ kind }) => kind === word.kind) === word)
-    .filter((word, at, all) => all.indexOf(word) === at);
+  return found.filter((word, at) => found.findIndex(({ kind }) => kind === word.kind) === at);
 }
 
 /** The worst condition that the title states. */
@@ -39,10 +37,12 @@ export interface Lot {
 const NUMBER_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const COUNT = `(\\d{1,3}|${NUMBER_WORDS.join('|')})`;
 const COUNTED_LOT = new RegExp(
-  `\\b(?:lot|bundle|set) of ${COUNT}\\b|(?<!size |sz )\\b${COUNT} (?:pairs?|item|items)\\b|^(?:lot )?([2-9]) ?x\\b(?! ?\\d)`,
+  `\\b(?:lot|bundle|set) of ${COUNT}\\b|(?<!size |sz )\\b${COUNT} (?:pairs?|items?)\\b`,
 );
 const PACK = new RegExp(`\\bpack of ${COUNT}\\b|\\b${COUNT} ?(?:pack|pk)\\b`);
-const LEADING_COUNT = new RegExp(`^([2-9]|${NUMBER_WORDS.join('|')}) (?!pc|piece|in |inch|oz|qt|quart|\\d)`);
+const LEADING_COUNT = new RegExp(
+  `^([2-9]|${NUMBER_WORDS.join('|')})x? (?!pc|piece|in |inch|oz|qt|quart|\\d)`,
+);
 const LOT_WORDS = new Set(['lot', 'bundle', 'bulk']);
 
 function countIn(pattern: RegExp, text: string): number | null {
