@@ -11,6 +11,7 @@ export function toSearchQuery(text: string): string {
   const words = text
     .replace(/[™®©℠]/g, ' ')
     .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/[¼-¾⅐-⅞]/g, ' $& ') // Or size 7½ would become 71/2.
     .normalize('NFKC')
     .replace(/[‐‑]/g, '-')
     .replace(/⁄/g, '/')

@@ -22,7 +22,8 @@ export function parsePriceInput(text: string): PriceInput {
 
   const figure = typed.replace(DOLLAR_SIGN, '');
   const match = SPELLINGS.map((spelling) => spelling.exec(figure)).find(Boolean);
-  if (!match || !/\d/.test(figure)) return { kind: 'invalid' };
+  // Normalising turns a raised digit into a plain one, so "4⁹⁹" would read as 499.
+  if (!match || !/\d/.test(figure) || /\p{No}/u.test(text)) return { kind: 'invalid' };
 
   const [, dollars = '', cents = ''] = match;
   const amount = new Decimal(`0${dollars.replace(/\D/g, '')}.${cents}0`);
