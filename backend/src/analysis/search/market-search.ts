@@ -11,8 +11,8 @@ import type { Listing, MarketSearch, SearchOutcome, SearchRequest } from './type
 import { withoutOutliers } from './typical.ts';
 
 const BUDGET_MS = 5000;
-/** No one request may take more of the budget, so that a slow market leaves time for a wider query. */
-const STEP_SHARE = 0.5;
+/** The most for one request: just over the 3 s that SearXNG waits for its engines. */
+const STEP_SHARE = 0.7;
 
 export interface SearchOptions {
   budgetMs?: number;

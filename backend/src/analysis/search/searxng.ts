@@ -6,7 +6,6 @@ import * as z from 'zod';
 const MAX_ANSWER_BYTES = 2_000_000;
 const MAX_RESULTS = 30;
 const MAX_TEXT_LENGTH = 1000;
-const ENGINE_TIMEOUT_SECONDS = 2;
 const KEPT_MS = 6 * 60 * 60 * 1000;
 /** Short, because old searx reports a suspended engine as no results. */
 const EMPTY_KEPT_MS = 5 * 60 * 1000;
@@ -43,7 +42,7 @@ export class Searxng {
 
     const { data } = await axios.get<unknown>('search', {
       baseURL: this.baseUrl,
-      params: { q: query, format: 'json', language: 'en-US', timeout_limit: ENGINE_TIMEOUT_SECONDS },
+      params: { q: query, format: 'json', language: 'en-US' },
       maxContentLength: MAX_ANSWER_BYTES,
       maxRedirects: 0,
       proxy: false,
