@@ -62,6 +62,10 @@ export const appraisalSchema = z
     thriftUsd: usdSchema.nullable().default(null),
     /** What the shopper could do to get a surer answer. */
     tips: z.array(z.string()).default([]),
+    /** The part of the evidence and tips that came from the photos, which a re-price carries over. */
+    identification: z
+      .object({ evidence: z.array(z.string()), tips: z.array(z.string()), doubtful: z.boolean() })
+      .default({ evidence: [], tips: [], doubtful: false }),
   })
   .refine(isOrdered, 'low, median and high are out of order');
 

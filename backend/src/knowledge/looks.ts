@@ -5,7 +5,7 @@ import { readTables } from './table.ts';
 
 /** A sentence for the image model, and what it means when a photo matches it best. */
 const lookSchema = z.object({
-  facet: z.enum(['type', 'scene', 'color', 'pattern', 'material', 'wear']),
+  facet: z.enum(['type', 'scene', 'color', 'pattern', 'material', 'wear', 'decade']),
   /** Blank for the alternatives that mean "nothing worth saying". */
   value: cell.optionalName,
   /** Blank for every group. */

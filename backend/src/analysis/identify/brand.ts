@@ -1,0 +1,95 @@
+import { promptFor } from '../../knowledge/looks.ts';
+import { toKey } from '../../knowledge/phrase-index.ts';
+import type { Brand } from '../../knowledge/schema.ts';
+import { isEnglishWord } from '../../knowledge/english.ts';
+import { isKin } from '../estimate/pick-names.ts';
+import type { TypeRanking } from './item-type.ts';
+import { misreadLetters, type Sighting } from './name-finder.ts';
+import type { Observation } from './observation.ts';
+import { rank, shareOf, type Ranked } from './ranking.ts';
+import { reads } from './wording.ts';
+
+export interface BrandChoice {
+  name: string;
+  /** Null for a name that the catalog does not list. */
+  known: Brand | null;
+  /** Not plainly read: known by its look, or not in the catalog. */
+  isGuess: boolean;
+  evidence: string;
+}
+
+const ACCEPT_AT = 3.5;
+const LOOK_CANDIDATES = 3;
+/** A logo or design alone must take this share among all brands, and match this well. */
+const BY_LOOK = { share: Number(process.env.BS ?? 0.9), score: Number(process.env.BL ?? -6) };
+
+/** 1 where the brand makes this kind of item, 0.5 where it makes a related kind, 0 where it could not be its maker. */
+function fitOf(brand: Brand, types: TypeRanking): number {
+  const leaders = types.slice(0, 30);
+  const makes = shareOf(leaders, ({ group }) => brand.makes.has(group));
+  const kin = shareOf(leaders, ({ group }) => [...brand.makes.keys()].some((made) => isKin(made, group)));
+  // With no idea of the type, every brand fits by half.
+  const unknown = 1 - shareOf(leaders, () => true);
+  return (Math.min(1, 3 * makes) + Math.min(1, 3 * kin) + unknown) / 2;
+}
+
+function weigh({ entry, key, errors, print, coverage }: Sighting<Brand>, fit: number, lookShare: number): number {
+  const isEverydayWord = isEnglishWord(key) || key.length <= 3 || (entry.ordinary && key === toKey(entry.name));
+  return (
+    0.35 * Math.min(key.length, 10) +
+    1.5 * print.prominence +
+    1.5 * coverage +
+    (print.slot === 'tag' ? 1 : 0) +
+    4 * (Math.min(1, fit) - 0.6) +
+    3 * Math.sqrt(lookShare) -
+    (10 * errors) / key.length -
+    (errors >= 1 ? 1 : 0) -
+    (isEverydayWord ? 1.5 + 1.5 * (1 - coverage) : 0) -
+    (key.length <= 2 ? 1 : 0) -
+    (print.peripheral && print.slot === 'item' ? 0.7 : 0) -
+    4 * (1 - print.confidence)
+  );
+}
+
+/** "Polo Ralph Lauren" holds "Ralph Lauren", and is the better answer. */
+function isPartOfAnother(sighting: Sighting<Brand>, all: Sighting<Brand>[]): boolean {
+  return all.some(({ key, errors }) => errors < 1 && key !== sighting.key && key.includes(sighting.key));
+}
+
+/** Stylised lettering comes out of OCR half right. The image model's favourites may be matched that loosely. */
+function halfRead(seen: Observation, favourites: Ranked<Brand>[]): Sighting<Brand>[] {
+  return favourites.flatMap(({ entry, share }) => {
+    const key = toKey(entry.name);
+    const run = seen.runs.find(
+      ({ text, isPlain }) => !isPlain && text.length >= 3 && misreadLetters(text, key) <= 0.4 * key.length,
+    );
+    return run && share > 0.1 ? { entry, key, errors: 1, print: run.print, coverage: run.coverage } : [];
+  });
+}
+
+/** The brand that the photos show, if any. */
+export function chooseBrand(seen: Observation, types: TypeRanking): BrandChoice | null {
+  const byLook = Object.values(seen.likeness).map((likeness) =>
+    rank(seen.catalog.brands.entries, (brand) => likeness(promptFor.brand(brand))).slice(0, LOOK_CANDIDATES),
+  );
+  const lookShare = (brand: Brand): number =>
+    Math.max(0, ...byLook.map((ranking) => shareOf(ranking, (entry) => entry === brand)));
+
+  const accepted = rank([...seen.brands, ...halfRead(seen, byLook.flat())], (sighting) =>
+    weigh(sighting, fitOf(sighting.entry, types), lookShare(sighting.entry)),
+  );
+  if (process.env.DBG) console.log('   read', accepted.slice(0, 4).map((r) => `${r.entry.entry.name}/${r.entry.errors}:${r.score.toFixed(1)}`).join(' '), ' look', byLook.map((l) => l.slice(0,2).map((r) => `${r.entry.name}:${r.score.toFixed(1)}/${r.share.toFixed(2)}`)).join(' ; '));
+  const sightings = accepted.filter(({ score }) => score >= ACCEPT_AT).map(({ entry }) => entry);
+  const read = sightings.find((sighting) => !isPartOfAnother(sighting, sightings));
+  if (read) {
+    const { entry, print } = read;
+    return { name: entry.name, known: entry, isGuess: false, evidence: reads(print, entry.name) };
+  }
+
+  const recognised = byLook
+    .map(([first]) => first!)
+    .find(({ entry, share, score }) => share >= BY_LOOK.share && score >= BY_LOOK.score && fitOf(entry, types) > 0.9);
+  if (!recognised) return null;
+  const { name } = recognised.entry;
+  return { name, known: recognised.entry, isGuess: true, evidence: `The logo or design looks like ${name}` };
+}

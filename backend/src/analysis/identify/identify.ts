@@ -1,0 +1,114 @@
+import type { Category } from '@thrift/core';
+import { ApiError } from '../../api-error.ts';
+import { describeYears } from '../../knowledge/era.ts';
+import type { ItemType } from '../../knowledge/schema.ts';
+import { GROUPS } from '../estimate/tables.ts';
+import { dateItem, readCoinYear } from './dating.ts';
+import { readHeadline } from './headline.ts';
+import { findKind, type Kind } from './kind.ts';
+import { readModelNumber } from './model-number.ts';
+import { nameItem } from './naming.ts';
+import type { Observation } from './observation.ts';
+import { chooseSubject } from './subject.ts';
+import { findCondition, readMaterial, seeTrait } from './traits.ts';
+import type { Identification } from './types.ts';
+import { reads } from './wording.ts';
+
+const NO_ITEM_MESSAGE =
+  "We couldn't find an item in that photo. Fill the frame with one item in good light, hold still, and add its tag if it has one.";
+
+/** Below this probability of even the item's group, the answer is a guess. */
+const SURE_OF_TYPE = 0.5;
+/** A headline on goods without titles, such as a slogan or a product name, must be their largest print. */
+const HEADLINE_PROMINENCE = { titled: 0.3, other: 0.8 };
+
+function categoryOf(chosen: Category, detected: Category, isVintage: boolean): Category {
+  if (chosen !== 'other') return chosen;
+  return detected === 'modern_clothing' && isVintage ? 'vintage_clothing' : detected;
+}
+
+function isTitled(type: ItemType | null): boolean {
+  return type !== null && (GROUPS[type.group].titled || type.group === 'board_games');
+}
+
+function suggestPhotos({ type, brand, scene }: Kind, seen: Observation): string[] {
+  if (scene !== 'item') return ['Add a photo of the whole item, so that it can be told what it is.'];
+  const hasTag = seen.prints.some(({ slot }) => slot === 'tag');
+  if (!type) return ['Choose a category, or correct the title, for a closer estimate.'];
+  return brand?.isGuess && !hasTag ? ["Add a photo of the tag or maker's mark to confirm the brand."] : [];
+}
+
+/** Says what the item is from what was read and seen. Throws `no_item` where there is nothing to go on. */
+export function identify(seen: Observation, thisYear: number): Identification {
+  const kind = findKind(seen, thisYear);
+  if (!kind) throw new ApiError('no_item', NO_ITEM_MESSAGE);
+  const { type, brand, line } = kind;
+  const group = type?.group;
+
+  const subject = group ? chooseSubject(seen, group) : null;
+  const model = readModelNumber(seen.prints, group);
+  const material = readMaterial(seen, group);
+  const condition = findCondition(seen, group);
+  const known = [brand?.known ?? brand, line?.line, subject?.subject, type].flatMap((entry) =>
+    entry ? [entry.name, ...('aliases' in entry ? entry.aliases : [])] : [],
+  );
+  const headline =
+    kind.scene === 'item' && !line && group !== 'coins'
+      ? readHeadline(seen.prints, known, HEADLINE_PROMINENCE[isTitled(type) ? 'titled' : 'other'])
+      : null;
+
+  const facts = [line?.line, brand?.known, type].flatMap((fact) => fact ?? []);
+  const dated = dateItem(seen, type, facts, thisYear);
+  const dating = describeYears(dated.years, thisYear);
+  const coinYear = group === 'coins' ? readCoinYear(seen.prints, thisYear) : null;
+  const looks = (['color', 'pattern', 'material'] as const).map((facet) =>
+    kind.scene === 'item' && !(facet === 'material' && material) ? seeTrait(seen.looks, seen.likeness.item, facet, group) : null,
+  );
+
+  const names = nameItem(
+    {
+      brand: group === 'coins' ? null : brand?.name,
+      subject: subject?.subject.name,
+      line: line?.line.name,
+      model: line ? null : model?.code,
+      headline,
+      year: coinYear?.toString(),
+      material,
+      looks,
+      vintage: dating.isVintage && group !== 'coins' ? 'vintage' : null,
+      type: kind.noun,
+    },
+    isTitled(type),
+  );
+  // With no name to search by, the barcode finds the very product.
+  const byBarcode = seen.barcode && (kind.scene === 'barcode' || !type) && !line && !(brand && model);
+
+  return {
+    ...names,
+    ...(byBarcode && { title: `${names.title} with barcode ${seen.barcode}`, searchQuery: seen.barcode! }),
+    ...dating,
+    brand: brand?.name ?? null,
+    category: categoryOf(seen.chosenCategory, kind.category, dating.isVintage),
+    condition: condition?.condition ?? 'good',
+    conditionAssumed: !condition,
+    barcode: seen.barcode,
+    modelNumber: model?.code ?? null,
+    evidence: [
+      brand?.evidence,
+      line?.evidence,
+      subject?.evidence,
+      headline && `Its largest print reads “${headline}”`,
+      model && reads(model.print, model.code),
+      material && `It is marked as ${material}`,
+      seen.barcode && `The barcode is ${seen.barcode}`,
+      kind.evidence,
+      ...dated.evidence,
+      condition?.evidence,
+    ].filter((sentence, index, all): sentence is string => Boolean(sentence) && all.indexOf(sentence) === index),
+    tips: suggestPhotos(kind, seen),
+    doubtful:
+      kind.sureness < SURE_OF_TYPE ||
+      [brand, line, subject].some((choice) => choice?.isGuess) ||
+      (dated.byLook && kind.category === 'modern_clothing'),
+  };
+}

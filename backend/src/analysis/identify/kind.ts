@@ -1,0 +1,82 @@
+import { CATEGORY_LABELS, type Category } from '@thrift/core';
+import { MARKS } from '../../knowledge/marks.ts';
+import type { ItemType } from '../../knowledge/schema.ts';
+import { lookUpBrand, plainTypeOf, typeOfLine } from '../estimate/pick-names.ts';
+import { chooseBrand, type BrandChoice } from './brand.ts';
+import { readCoinYear } from './dating.ts';
+import { chooseType, rankTypes, rerank, scoreByLook } from './item-type.ts';
+import type { Observation } from './observation.ts';
+import { findMarks } from './prints.ts';
+import { chooseLine, type LineChoice } from './product-line.ts';
+import { judgeScene, type Scene } from './scene.ts';
+import { readUnlistedBrand } from './unlisted-brand.ts';
+
+/** The type, brand and model, which are settled together because each is evidence for the others. */
+export interface Kind {
+  scene: Scene;
+  type: ItemType | null;
+  /** The type's name, or a vaguer word where the type is unknown. */
+  noun: string;
+  category: Category;
+  sureness: number;
+  brand: BrandChoice | null;
+  line: LineChoice | null;
+  evidence: string | null;
+}
+
+/** In log-odds: for a type that the brand makes, and against one that was not made in the coin's year. */
+const BRAND_VOTE = 2;
+const WRONG_YEAR_VOTE = -4;
+/** With no view of the item, the text must point this clearly at one type. */
+const NAMED_BY_TEXT = 0.025;
+
+function brandOfLine({ line, isGuess, evidence }: LineChoice, seen: Observation): BrandChoice | null {
+  const known = line.brand ? lookUpBrand(line.brand, seen.catalog) : null;
+  return known && { name: known.name, known, isGuess, evidence };
+}
+
+/** Null where the photos show nothing that could be sold. */
+export function findKind(seen: Observation, thisYear: number): Kind | null {
+  const byLook = scoreByLook(seen);
+  const bestTypeScore = Math.max(...byLook.values());
+  const scene = judgeScene(seen, bestTypeScore);
+  // A close-up of a label says nothing of the shape of what it is on.
+  const showsItem = scene === 'item' && seen.likeness.item !== undefined;
+  if (!showsItem) for (const type of byLook.keys()) byLook.set(type, 0);
+
+  const types = rankTypes(seen, byLook);
+  const listed = chooseBrand(seen, types);
+  const line = chooseLine(seen, types, listed, showsItem ? bestTypeScore : Infinity);
+  const implied = line && (!listed || listed.isGuess) ? brandOfLine(line, seen) : null;
+  const brand = implied ?? listed ?? readUnlistedBrand(seen, scene === 'clothing label' || !seen.likeness.item);
+
+  const year = readCoinYear(seen.prints, thisYear);
+  const isOutOfYears = ({ group, firstYear, lastYear }: ItemType): boolean =>
+    group === 'coins' && year !== null && (year < (firstYear ?? year) || year > (lastYear ?? year));
+  const ranking = rerank(
+    types,
+    (type) => (brand?.known?.makes.has(type.group) ? BRAND_VOTE : 0) + (isOutOfYears(type) ? WRONG_YEAR_VOTE : 0),
+  );
+  if (process.env.DBG) console.log('   types', scene, bestTypeScore.toFixed(1), ranking.slice(0, 4).map((r) => `${r.entry.name}:${r.share.toFixed(2)}`).join(' '));
+  const choice = chooseType(ranking, seen);
+  const lineType = line && typeOfLine(line.line, seen.catalog);
+  const isNamed = ranking[0]!.share > NAMED_BY_TEXT && ranking[0]!.score > ranking[1]!.score;
+  const type = lineType ?? (showsItem ? choice.type : isNamed ? ranking[0]!.entry : null);
+
+  if (type && (scene !== 'nothing' || brand || line)) {
+    const evidence = showsItem ? `By its look: ${type.name}` : null;
+    const sureness = lineType ? 1 : choice.sureness;
+    return { scene, type, noun: type.name, category: type.category, sureness, brand, line, evidence };
+  }
+
+  const clues = findMarks(MARKS.clues, seen.prints);
+  const isChosen = seen.chosenCategory !== 'other' && !seen.likeness.item;
+  const isLabel = scene === 'clothing label' && seen.prints.length > 0;
+  if (!(brand && !(brand.isGuess && scene === 'nothing')) && !seen.barcode && clues.length === 0 && !isChosen && !isLabel) return null;
+
+  const group = clues[0]?.groups[0] ?? [...(brand?.known?.makes.keys() ?? [])][0];
+  const detected = isLabel ? 'modern_clothing' : group ? plainTypeOf(group, seen.catalog).category : 'other';
+  const category = seen.chosenCategory === 'other' ? detected : seen.chosenCategory;
+  const noun = category.endsWith('clothing') ? 'clothing' : brand ? '' : category === 'other' ? 'item' : CATEGORY_LABELS[category].toLowerCase();
+  return { scene, type: null, noun, category, sureness: 0, brand, line, evidence: null };
+}
