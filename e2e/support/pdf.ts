@@ -1,0 +1,48 @@
+import { extractImages, extractLinks, extractText, getDocumentProxy } from 'unpdf';
+import type { Phone } from './phone.ts';
+
+export interface Report {
+  bytes: Buffer;
+  pages: number;
+  text: string;
+  links: string[];
+  images: { width: number; height: number }[];
+}
+
+/** Makes the app's next call of `print()` in a frame hand over that frame's page, in place of a dialog. */
+export async function catchPrints(phone: Phone): Promise<() => Promise<string>> {
+  const printed = await phone.page.evaluateHandle(() => ({
+    html: new Promise<string>((resolve) => {
+      document.addEventListener(
+        'load',
+        ({ target }) => {
+          if (target instanceof HTMLIFrameElement) target.contentWindow!.print = () => resolve(target.srcdoc);
+        },
+        { capture: true },
+      );
+    }),
+  }));
+  return () => printed.evaluate(({ html }) => html);
+}
+
+/** Taps Share PDF, prints what the app gave the browser, and reads the file back. */
+export async function sharePdf(phone: Phone): Promise<Report> {
+  const printedHtml = await catchPrints(phone);
+  await phone.tap('Share PDF');
+  const html = await printedHtml();
+
+  // A window opened by the app inherits its content security policy, as the printed frame does.
+  const [printer] = await Promise.all([
+    phone.page.waitForEvent('popup'),
+    phone.page.evaluate(() => void window.open()),
+  ]);
+  await printer.setContent(html);
+  const bytes = await printer.pdf({ preferCSSPageSize: true });
+  await printer.close();
+
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const { text, totalPages } = await extractText(pdf, { mergePages: true });
+  const { links } = await extractLinks(pdf);
+  const images = (await extractImages(pdf, 1)).map(({ width, height }) => ({ width, height }));
+  return { bytes, pages: totalPages, text: text.normalize('NFKC'), links: [...new Set(links)], images };
+}
