@@ -24,7 +24,8 @@ const SOURCE_CAP = 300;
 const PRIOR_STRENGTH = 8;
 /** How many sales' worth of the overall spread each basis starts from. */
 const POOLED_SALES = 60;
-const WEIGHT_LIMITS = { least: 0.3, most: 1.5 };
+/** Sales may tone an effect down but never up, so that a model's listed price is not overshot. */
+const WEIGHT_LIMITS = { least: 0.3, most: 1 };
 const ROUNDS = 25;
 const RANGE_SHARE = 0.8;
 

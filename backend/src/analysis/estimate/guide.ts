@@ -3,8 +3,8 @@ import { describeYears } from '../../knowledge/era.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ProductLine } from '../../knowledge/schema.ts';
 import { termSchema, type Basis, type Calibration, type Term } from './calibration.ts';
-import { isAccessory, isKin, plainTypeOf } from './pick-names.ts';
-import { isInCategory } from './pick-type.ts';
+import { isKin, plainTypeOf } from './pick-names.ts';
+import { isAccessory, isInCategory } from './pick-type.ts';
 import type { RecognizedItem } from './recognize.ts';
 import { mean } from './statistics.ts';
 import {

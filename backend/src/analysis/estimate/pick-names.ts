@@ -3,8 +3,8 @@ import type { Catalog } from '../../knowledge/catalog.ts';
 import { toKey, toWords, type PhraseMatch } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
 import { best, covers, lengthOf, outermost, overlaps, type Mentions, type Span } from './mentions.ts';
-import { isInCategory, type PickedType } from './pick-type.ts';
-import { ACCESSORY_TYPES, GROUPS } from './tables.ts';
+import { isAccessory, isInCategory, type PickedType } from './pick-type.ts';
+import { GROUPS } from './tables.ts';
 
 const LOOK_ALIKE_WORDS = new Set(['style', 'inspired', 'like', 'type', 'dupe', 'look']);
 
@@ -19,10 +19,6 @@ export function typeOfLine(line: ProductLine, catalog: Catalog): ItemType | null
   return (
     catalog.types.get(line.type) ?? outermost(catalog.types.findIn(toWords(line.type))).at(-1)?.entry ?? null
   );
-}
-
-export function isAccessory(type: ItemType): boolean {
-  return ACCESSORY_TYPES.has(toKey(type.name));
 }
 
 export function isKin(a: Group, b: Group): boolean {

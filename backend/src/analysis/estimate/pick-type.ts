@@ -3,7 +3,7 @@ import type { Catalog } from '../../knowledge/catalog.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, ItemType, ProductLine } from '../../knowledge/schema.ts';
 import { best, covers, lengthOf, type Mentions, type Span, type TypeMention } from './mentions.ts';
-import { CATEGORIES, GROUPS } from './tables.ts';
+import { ACCESSORY_TYPES, CATEGORIES, GROUPS } from './tables.ts';
 
 export interface TypeClues {
   category: Category;
@@ -24,7 +24,9 @@ const POINTS = {
   lineIsOne: 1,
   titledMedium: 1.5,
   echoed: 0.4,
-  modifiesNext: -1.6,
+  beforeNoun: -1,
+  modifiesNext: -1,
+  includedWithLine: -4,
   inAside: -2.2,
   inName: -4.5,
   usualType: 3.2,
@@ -34,10 +36,17 @@ export function isInCategory(type: ItemType, category: Category): boolean {
   return type.category === (category === 'vintage_clothing' ? 'modern_clothing' : category);
 }
 
-function pointsFor(mention: TypeMention, { types, asideAt }: Mentions, clues: TypeClues): number {
+export function isAccessory(type: ItemType): boolean {
+  return ACCESSORY_TYPES.has(toKey(type.name));
+}
+
+function pointsFor(mention: TypeMention, { types, asideAt, fitsAt }: Mentions, clues: TypeClues): number {
   const { group } = mention.entry;
   const others = types.filter((other) => other.start !== mention.start);
   const inName = (span: Span): boolean => clues.names.some((name) => covers(name, span));
+  const next = others.filter(
+    (other) => other.start > mention.start && other.start <= mention.end && !inName(other),
+  );
   const fits = isInCategory(mention.entry, clues.category);
   const signs: [boolean, number][] = [
     [true, mention.vague ? POINTS.vague : POINTS.named],
@@ -54,11 +63,10 @@ function pointsFor(mention: TypeMention, { types, asideAt }: Mentions, clues: Ty
     ],
     [GROUPS[group].titled && !mention.vague, POINTS.titledMedium],
     [others.some((other) => other.entry.group === group), POINTS.echoed],
-    [
-      others.some((other) => other.start > mention.start && other.start <= mention.end && !inName(other)),
-      POINTS.modifiesNext,
-    ],
+    [next.length > 0, POINTS.beforeNoun],
+    [next.some((other) => !other.vague || isAccessory(other.entry)), POINTS.modifiesNext],
     [mention.start > asideAt, POINTS.inAside],
+    [mention.start > asideAt && asideAt < fitsAt && clues.lines.length > 0, POINTS.includedWithLine],
     [inName(mention), POINTS.inName],
   ];
   return signs.reduce((sum, [holds, points]) => sum + (holds ? points : 0), 0);

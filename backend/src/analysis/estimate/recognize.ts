@@ -3,6 +3,7 @@ import type { Catalog } from '../../knowledge/catalog.ts';
 import { describeYears, parseEra, type Years } from '../../knowledge/era.ts';
 import { toKey, type PhraseMatch } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
+import { isGameFor } from './game-or-console.ts';
 import { covers, findMentions, lengthOf, type Mentions, type Span } from './mentions.ts';
 import {
   lookUpBrand,
@@ -49,16 +50,6 @@ const NO_BRAND = new Set([
   'vintage',
   'handmade',
 ]);
-const HARDWARE_WORDS =
-  /^(?:\d+[gt]b|[gt]b|xl|slim|pro|lite|oled|bundle|edition|handheld|model|working|works)$/;
-
-/** "Halo 3 Xbox 360" names a console but is a game: it holds a title, and nothing said of hardware. */
-function isGameFor(line: PhraseMatch<ProductLine>, mentions: Mentions, category: Category): boolean {
-  if (line.entry.group !== 'consoles') return false;
-  if (mentions.words.some((word) => HARDWARE_WORDS.test(word)) || mentions.asideAt === line.end) return false;
-  const startsAt = Math.min(line.start, ...mentions.brands.map((brand) => brand.start));
-  return category === 'toys_games' || mentions.subjects.length > 0 || startsAt > 1;
-}
 
 function yearsMade(sources: (Pick<Brand, 'firstYear' | 'lastYear'> | null)[]): Years | null {
   const lasts = sources.flatMap((source) => source?.lastYear ?? []);
@@ -92,13 +83,14 @@ function identify(
     catalog,
   );
   const line = pickLine(lines, mentions, picked, category, catalog);
-  if (picked) return { picked, line };
+  const type = line && typeOfLine(line.entry, catalog);
+  // A line knows its own type better than a vague word does.
+  if (picked) return { picked: type && picked.mention?.vague ? { ...picked, type } : picked, line };
 
   const platform = line ?? lines.find((match) => match.entry.group === 'consoles');
   if (platform && (!line || isGameFor(platform, mentions, category))) {
     return { picked: { type: plainTypeOf('video_games', catalog), mention: null }, line: undefined };
   }
-  const type = line && typeOfLine(line.entry, catalog);
   return { picked: type ? { type, mention: null } : null, line };
 }
 
