@@ -1,4 +1,4 @@
-import { extractImages, extractLinks, extractText, getDocumentProxy } from 'unpdf';
+import { extractLinks, extractText, getDocumentProxy } from 'unpdf';
 import type { Phone } from './phone.ts';
 
 export interface Report {
@@ -43,6 +43,13 @@ export async function sharePdf(phone: Phone): Promise<Report> {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const { text, totalPages } = await extractText(pdf, { mergePages: true });
   const { links } = await extractLinks(pdf);
-  const images = (await extractImages(pdf, 1)).map(({ width, height }) => ({ width, height }));
+  // Read from the file itself, because the reader's own image listing needs a newer Node than 20.
+  const imageObjects = bytes
+    .toString('latin1')
+    .matchAll(/\/Subtype \/Image\s+\/Width (\d+)\s+\/Height (\d+)/g);
+  const images = [...imageObjects].map(([, width, height]) => ({
+    width: Number(width),
+    height: Number(height),
+  }));
   return { bytes, pages: totalPages, text: text.normalize('NFKC'), links: [...new Set(links)], images };
 }

@@ -1,14 +1,14 @@
-import { VERDICT_LABELS, type SavedScan } from '@thrift/core';
+import { VERDICT_LABELS, verdictSchema, type SavedScan } from '@thrift/core';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, ChipGroup, Screen, TextField } from '@/components/ui';
+import { Badge, Button, Chip, Screen, TextField } from '@/components/ui';
 import { EmptyState } from './EmptyState';
 import { filterScans, type VerdictFilter } from './filter';
 import { HistoryList } from './HistoryList';
 import { countScans, StorageWarnings } from './StorageWarnings';
 
-const FILTERS: Record<VerdictFilter, string> = { all: 'All', ...VERDICT_LABELS };
+const FILTERS: VerdictFilter[] = ['all', ...verdictSchema.options];
 
 export function SavedScans({ scans }: { scans: SavedScan[] }): ReactElement {
   const [query, setQuery] = useState('');
@@ -34,7 +34,20 @@ export function SavedScans({ scans }: { scans: SavedScan[] }): ReactElement {
         clearButtonMode="while-editing"
         enterKeyHint="search"
       />
-      <ChipGroup label="Verdict" options={FILTERS} value={verdict} onChange={setVerdict} />
+      <View
+        role="radiogroup"
+        aria-label="Verdict"
+        className="max-w-[18.5rem] flex-row flex-wrap justify-between gap-y-2"
+      >
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={filter === 'all' ? 'All' : VERDICT_LABELS[filter]}
+            selected={filter === verdict}
+            onPress={() => setVerdict(filter)}
+          />
+        ))}
+      </View>
       <StorageWarnings />
     </View>
   );

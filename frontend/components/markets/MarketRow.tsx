@@ -22,7 +22,9 @@ export function MarketRow({ estimate }: { estimate: MarketEstimate }): ReactElem
         <Text variant="small">{market}</Text>
         <View className="max-w-full flex-row flex-wrap items-center gap-2">
           <Text variant="smallStrong">{value}</Text>
-          <Badge label={kind} gold={estimate.kind === 'sold'} />
+          <View className="min-w-[5rem] items-center">
+            <Badge label={kind} gold={estimate.kind === 'sold'} />
+          </View>
           <ExternalLink size={18} color={colors.primary} />
         </View>
       </CardRow>

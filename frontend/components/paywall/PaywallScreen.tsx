@@ -25,9 +25,14 @@ export function PaywallScreen(): ReactElement {
   const footer = offer && (
     <>
       {purchase.isError && <FieldError message="The subscription couldn't be started. Try again." />}
-      <Text variant="small" className="text-center">
-        {termsLine(offer)}
-      </Text>
+      <View>
+        <Text variant="smallStrong" className="text-center">
+          {termsLine(offer)}
+        </Text>
+        <Text variant="caption" tone="muted" className="text-center">
+          Renews until you cancel.
+        </Text>
+      </View>
       <Button
         label="Subscribe"
         busy={purchase.isPending}

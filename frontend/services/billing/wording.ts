@@ -14,7 +14,7 @@ export function trialLine({ trialDays }: PlanOffer): string {
 
 export function termsLine(offer: PlanOffer): string {
   const trial = offer.trialDays === null ? '' : `${offer.trialDays} days free, then `;
-  return `${trial}${offer.price} ${renewalLine(offer)} until you cancel.`;
+  return `${trial}${offer.price} ${renewalLine(offer)}`;
 }
 
 export function statusOf({ isPremium, plan, expiresAt, inTrial }: Entitlement): {

@@ -10,6 +10,10 @@ export function discardReports(): void {
   if (folder().exists) folder().delete();
 }
 
+export function discardCopy(uri: string): void {
+  new File(uri).delete();
+}
+
 export async function deliverPdf(html: string, fileName: string): Promise<void> {
   const { width, height, margin } = PAGE;
   // iOS takes its margins from here, and Android from the page's own style.

@@ -5,6 +5,10 @@ export function discardReports(): void {
   document.getElementById(FRAME_ID)?.remove();
 }
 
+export function discardCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 /** Opens the browser's print dialog, whose "Save as PDF" names the file after the page's title. */
 export async function deliverPdf(html: string, _fileName: string): Promise<void> {
   discardReports();

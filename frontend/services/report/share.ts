@@ -1,15 +1,17 @@
 import { foldText, type SavedScan } from '@thrift/core';
 import { photoUri, shrinkToJpeg } from '@/services/photos';
-import { deliverPdf } from './deliver';
+import { deliverPdf, discardCopy } from './deliver';
 import { reportHtml } from './document';
 
 const PHOTO_EDGE = 600;
 
-/** iOS prints no local file, so a small copy goes into the page. A lost photo does not cost the report. */
+/** iOS prints no local file, so a small copy goes into the page. */
 async function photoBase64({ photoUris: [name = ''] }: SavedScan): Promise<string | null> {
   const uri = await photoUri(name);
   if (uri === null) return null;
-  return (await shrinkToJpeg(uri, PHOTO_EDGE, { compress: 0.75, base64: true })).base64 ?? null;
+  const copy = await shrinkToJpeg(uri, PHOTO_EDGE, { compress: 0.75, base64: true });
+  discardCopy(copy.uri);
+  return copy.base64 ?? null;
 }
 
 function fileName({ title }: SavedScan): string {
@@ -22,5 +24,7 @@ function fileName({ title }: SavedScan): string {
 }
 
 export async function shareReport(scan: SavedScan): Promise<void> {
-  await deliverPdf(reportHtml(scan, await photoBase64(scan)), fileName(scan));
+  // A lost or damaged photo does not cost the report.
+  const photo = await photoBase64(scan).catch(() => null);
+  await deliverPdf(reportHtml(scan, photo), fileName(scan));
 }
