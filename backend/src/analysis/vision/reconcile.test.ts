@@ -128,7 +128,7 @@ test('a guess gives way to the model’s type, and stays a guess', () => {
 
 test('what was seen stands, "new" needs tags, and nothing predates its brand', () => {
   expect(run({ condition: 'new', conditionAssumed: false }, { condition: 'poor' }).condition).toBe('new');
-  expect(run({}, { condition: 'new' }).condition).toBe('like_new');
+  expect(run({}, { condition: 'new' })).toMatchObject({ condition: 'good', conditionAssumed: true });
   expect(run({}, { era: '1950s' }).era).toBeNull();
   expect(run({}, { era: '2090s' }).era).toBeNull();
 });

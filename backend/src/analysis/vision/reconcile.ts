@@ -67,10 +67,10 @@ function withYears(item: Identification, years: Years, thisYear: number, catalog
   return noted({ ...item, ...dating }, `The vision model dates it to ${dating.era} by its look.`);
 }
 
-function withCondition(item: Identification, seen: Condition | null): Identification {
-  if (!item.conditionAssumed || !seen || seen === item.condition) return item;
-  // "New" takes tags or a seal, which the built-in reading did not find.
-  const condition = seen === 'new' ? 'like_new' : seen;
+function withCondition(item: Identification, condition: Condition | null): Identification {
+  // "New" takes tags or a seal, which the built-in reading did not find, and small models say it of anything.
+  if (!item.conditionAssumed || !condition || condition === 'new' || condition === item.condition)
+    return item;
   const sentence = `The vision model rates its condition ${CONDITION_LABELS[condition].toLowerCase()}.`;
   return noted({ ...item, condition, conditionAssumed: false }, sentence);
 }
@@ -123,6 +123,6 @@ export function reconcile(
   }
   const sentence = added.type
     ? `The vision model sees it as: ${added.type}.`
-    : 'The vision model agrees on what it is.';
+    : 'The vision model broadly agrees on what it is.';
   return { identification: noted(item, sentence), opinionUsd: opinion.resaleUsd };
 }
