@@ -31,15 +31,17 @@ export const fonts = {
   heavy: 'Inter_700Bold',
 } as const;
 
-/** Size and line height, in points at the default text size. */
+/** Points at the default text size. Large type and the pinned bars grow less, to leave room for the rest. */
 export const typeScale = {
-  price: [40, 46],
-  title: [28, 34],
-  verdict: [22, 28],
-  heading: [18, 23],
-  body: [16, 22],
-  small: [14, 19],
-  caption: [12, 16],
+  price: { size: 40, line: 46, maxScale: 1.3 },
+  title: { size: 28, line: 34, maxScale: 1.45 },
+  verdict: { size: 22, line: 28, maxScale: 1.5 },
+  heading: { size: 18, line: 23, maxScale: 1.8 },
+  body: { size: 16, line: 22, maxScale: 2 },
+  button: { size: 16, line: 22, maxScale: 1.5 },
+  small: { size: 14, line: 19, maxScale: 2 },
+  caption: { size: 12, line: 16, maxScale: 2 },
+  bar: { size: 12, line: 16, maxScale: 1.5 },
 } as const;
 
 /** On a wide window the app is a centred column of this width. */

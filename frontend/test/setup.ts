@@ -18,3 +18,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
+// As on a phone, and before axios loads and takes note of the class.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

@@ -10,20 +10,22 @@ function vintageBadge({ vintageLabel }: SavedScan): string {
   return /vintage/i.test(vintageLabel) ? vintageLabel : `Vintage · ${vintageLabel}`;
 }
 
-export function Identity({ scan }: { scan: SavedScan }): ReactElement {
+export function Identity({ scan, compact }: { scan: SavedScan; compact: boolean }): ReactElement {
   const [viewing, setViewing] = useState(false);
   return (
     <View className="flex-row items-start gap-3.5">
-      <Pressable
-        role="button"
-        aria-label="View photos"
-        onPress={() => setViewing(true)}
-        className="active:opacity-70"
-      >
-        <Photo name={scan.photoUris[0]} className="h-[76px] w-[76px] rounded-card" />
-      </Pressable>
-      <View className="min-h-[76px] flex-1 justify-center">
-        <Text role="heading" variant="heading" numberOfLines={3}>
+      {!compact && (
+        <Pressable
+          role="button"
+          aria-label="View photos"
+          onPress={() => setViewing(true)}
+          className="active:opacity-70"
+        >
+          <Photo name={scan.photoUris[0]} className="h-[76px] w-[76px] rounded-card" />
+        </Pressable>
+      )}
+      <View className="flex-1 self-center">
+        <Text role="heading" variant="heading" numberOfLines={compact ? 2 : 3}>
           {scan.title}
         </Text>
         <View className="-mb-2.5 -mt-1 flex-row flex-wrap items-center gap-x-2.5">

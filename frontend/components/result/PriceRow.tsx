@@ -82,12 +82,12 @@ export function PriceRow({
           placeholderTextColor={colors.muted}
           inputMode="decimal"
           autoComplete="off"
-          selectTextOnFocus
+          selectTextOnFocus={!prominent}
           maxFontSizeMultiplier={2}
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          className={`min-h-touch w-[6rem] min-w-0 shrink py-1 pr-2 text-right text-field text-ink web:outline-none ${prominent && text ? 'font-medium' : 'font-regular'}`}
+          className={`min-h-touch w-[5.5rem] min-w-0 shrink py-1 pr-2 text-right text-field text-ink web:outline-none ${prominent && text ? 'font-medium' : 'font-regular'}`}
         />
       </Pressable>
       {showError && (

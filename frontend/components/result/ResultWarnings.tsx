@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useOffline } from '@/hooks/useOffline';
 import { repriceScan } from '@/services/reprice';
-import { retryUnsaved, useHistory } from '@/store/history';
+import { retryUnsaved } from '@/store/history';
 
-export function ResultWarnings({ scan }: { scan: SavedScan }): ReactElement {
-  const unsaved = useHistory((state) => state.unsavedIds.includes(scan.id));
+export function ResultWarnings({ scan, unsaved }: { scan: SavedScan; unsaved: boolean }): ReactElement {
   const offline = useOffline();
   const update = useMutation({ mutationFn: () => repriceScan(scan) });
   const updateAction = update.isPending

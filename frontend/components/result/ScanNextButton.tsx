@@ -23,10 +23,10 @@ export function ScanNextButton({ scanId }: { scanId: string }): ReactElement {
         role="button"
         aria-label="Scan next item"
         onPress={() => (otherItemWaits ? setAsking(true) : leave(true))}
-        className="min-h-[52px] w-20 items-center justify-center gap-0.5 rounded-control border border-primary py-1 active:opacity-60"
+        className="min-h-[52px] w-[76px] items-center justify-center gap-0.5 rounded-control border border-primary py-1 active:opacity-60"
       >
         <ScanLine size={20} color={colors.primary} />
-        <Text variant="captionStrong" tone="primary" className="text-center">
+        <Text variant="barStrong" tone="primary" className="text-center">
           Scan next
         </Text>
       </Pressable>

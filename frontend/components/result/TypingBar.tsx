@@ -18,7 +18,7 @@ export function TypingBar({ scan }: { scan: SavedScan }): ReactElement {
           </Text>
         )}
       </View>
-      <Button label="Done" variant="plain" onPress={Keyboard.dismiss} />
+      <Button label="Done" variant="plain" className="min-w-16" onPress={Keyboard.dismiss} />
     </View>
   );
 }

@@ -4,13 +4,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Text, VerdictChip } from '@/components/ui';
 import { formatUsd } from '@/services/format';
 import { markVerdict } from '@/services/haptics';
+import { ConfidenceMeter } from './ConfidenceMeter';
 import { RangeBar } from './RangeBar';
 import { payAdvice } from './wording';
 
 /** Longer amounts than this drop a size, to stay on one line of a small phone with large text. */
 const LONG_AMOUNT = 7;
 
-export function VerdictCard({ scan }: { scan: SavedScan }): ReactElement {
+export function VerdictCard({ scan, compact }: { scan: SavedScan; compact: boolean }): ReactElement {
   const { verdict } = scan;
   const spoken = `Verdict: ${VERDICT_LABELS[verdict]}`;
   const median = formatUsd(scan.medianUsd);
@@ -23,25 +24,25 @@ export function VerdictCard({ scan }: { scan: SavedScan }): ReactElement {
   }, [verdict, spoken]);
 
   return (
-    <View className="items-center rounded-hero bg-primary px-4 pb-3.5 pt-4">
+    <View className={`items-center rounded-hero bg-primary px-4 ${compact ? 'py-2' : 'gap-1 py-4'}`}>
       <View accessible role="status" aria-label={spoken}>
         <VerdictChip large verdict={verdict} />
       </View>
-      <Text variant="bodyStrong" tone="gold" className="mt-2 text-center">
+      <Text variant="bodyStrong" tone="gold" className="mt-1 text-center">
         {payAdvice(scan)}
       </Text>
-      <Text variant="label" tone="on-primary-muted" className="mt-3 text-center">
+      <Text variant="label" tone="on-primary-muted" className="mt-2 text-center">
         Median resale
       </Text>
       <Text
         variant={median.length > LONG_AMOUNT ? 'title' : 'price'}
         tone="surface"
-        maxFontSizeMultiplier={1.4}
-        className="mb-1 text-center"
+        className="-mt-1 text-center"
       >
         {median}
       </Text>
       <RangeBar scan={scan} />
+      <ConfidenceMeter confidence={scan.confidence} />
     </View>
   );
 }

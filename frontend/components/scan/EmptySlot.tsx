@@ -26,12 +26,12 @@ export function EmptyItemSlot({ slot, onPress }: EmptySlotProps): ReactElement {
       aria-label="Add item photo"
       accessibilityHint={hint}
       onPress={onPress}
-      className="grow items-center justify-center gap-1 rounded-hero bg-primary px-8 py-5 active:opacity-80"
+      className="grow items-center justify-center gap-1 rounded-hero bg-primary px-8 py-3 active:opacity-80"
     >
       {CORNERS.map((corner) => (
         <View key={corner} className={`absolute h-7 w-7 border-gold ${corner}`} />
       ))}
-      <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-gold">
+      <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-gold">
         <Icon size={28} color={colors.primary} />
       </View>
       <Text variant="heading" tone="surface" className="text-center">
@@ -52,7 +52,7 @@ export function EmptyExtraSlot({ slot, onPress }: EmptySlotProps): ReactElement 
       aria-label={`Add ${slot} photo`}
       accessibilityHint={`Optional. ${hint}`}
       onPress={onPress}
-      className="grow items-center justify-center gap-1 rounded-card border border-dashed border-gold-deep bg-gold-soft px-1 py-3 active:opacity-60"
+      className="grow items-center justify-center gap-1 rounded-card border border-dashed border-gold-deep bg-gold-soft px-1.5 py-2.5 active:opacity-60"
     >
       <Icon size={22} color={colors.primary} />
       <Text variant="bodyStrong" className="text-center">

@@ -26,6 +26,7 @@ export function ScanScreen(): ReactElement {
   return (
     <Screen
       inTabs
+      topKey={offline || problem}
       title="Scan"
       titleAccessory={
         left !== null && <Badge label={`${left} ${left === 1 ? 'scan' : 'scans'} left today`} />
@@ -34,7 +35,7 @@ export function ScanScreen(): ReactElement {
     >
       <View className="-mt-3 grow gap-row">
         <Text variant="small" tone="muted">
-          {left === 0 ? renewalNote(new Date()) : 'One photo is enough. A tag photo finds the brand.'}
+          {left === 0 ? renewalNote(new Date()) : 'One photo works. A tag finds the brand.'}
         </Text>
         {offline ? (
           <Banner

@@ -24,7 +24,7 @@ export function Slot({ slot, onChoose }: SlotProps): ReactElement {
   const Empty = isItem ? EmptyItemSlot : EmptyExtraSlot;
 
   return (
-    <View className={isItem ? 'min-h-40 grow' : 'min-h-[104px] flex-1'}>
+    <View className={isItem ? 'min-h-32 grow' : 'min-h-[92px] flex-1'}>
       {preparing ? (
         <View className={`grow justify-center bg-input ${corners}`}>
           <ActivityIndicator aria-label={`Preparing ${slot} photo`} color={colors.primary} />
@@ -32,22 +32,22 @@ export function Slot({ slot, onChoose }: SlotProps): ReactElement {
       ) : photo === undefined ? (
         <Empty slot={slot} onPress={() => onChoose(slot)} />
       ) : (
-        <View className={`grow justify-between gap-1 ${isItem ? 'p-3' : 'p-2'}`}>
+        <View className={`grow justify-between ${isItem ? 'p-2' : 'p-0.5'}`}>
           <Photo name={photo} label={`${name} photo`} className={`absolute inset-0 ${corners}`} />
-          <View className="flex-row">
+          <View className="flex-row p-1.5">
             <Badge label={name} />
           </View>
-          <View className="flex-row justify-end gap-2">
+          <View className="flex-row justify-end">
             <IconButton
               label={`Replace ${slot} photo`}
               icon={RefreshCw}
-              className="bg-surface"
+              onPhoto
               onPress={() => onChoose(slot)}
             />
             <IconButton
               label={`Remove ${slot} photo`}
               icon={X}
-              className="bg-surface"
+              onPhoto
               onPress={() => setDraftPhoto(slot, null)}
             />
           </View>

@@ -17,7 +17,7 @@ export const SLOT_GUIDES: Record<PhotoSlot, SlotGuide> = {
   item: {
     name: 'Item',
     Icon: Camera,
-    hint: 'The whole thing, filling the frame',
+    hint: 'Fill the frame with it',
     advice: 'Show one item, whole, with its front to the camera.',
   },
   tag: {
@@ -29,7 +29,7 @@ export const SLOT_GUIDES: Record<PhotoSlot, SlotGuide> = {
   detail: {
     name: 'Detail',
     Icon: ZoomIn,
-    hint: 'Mark, barcode or flaw',
+    hint: 'Mark, code or flaw',
     advice: "Get close to a maker's mark, model number, barcode or flaw.",
   },
 };

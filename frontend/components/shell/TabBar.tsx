@@ -43,7 +43,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             >
               <Icon size={22} color={colors[tone]} />
             </View>
-            <Text variant={selected ? 'captionStrong' : 'caption'} tone={tone} maxFontSizeMultiplier={1.5}>
+            <Text variant={selected ? 'barStrong' : 'bar'} tone={tone}>
               {label}
             </Text>
           </Pressable>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { Text, type Tone } from './Text';
 
@@ -39,11 +39,19 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${box} ${className}`}
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-2.5 py-2 active:opacity-70 ${box} ${className}`}
       {...props}
     >
-      {busy ? <ActivityIndicator color={colors[tone]} /> : Icon && <Icon size={20} color={colors[tone]} />}
-      <Text variant="bodyStrong" tone={tone} className="shrink text-center">
+      {busy ? (
+        <ActivityIndicator color={colors[tone]} />
+      ) : (
+        Icon && (
+          <View>
+            <Icon size={20} color={colors[tone]} />
+          </View>
+        )
+      )}
+      <Text variant="button" tone={tone} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

@@ -5,10 +5,14 @@ import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 const FIELD_CLEARANCE = 40;
 
 /** A scroll view that brings the focused field back into sight when the keyboard shrinks it. */
-export function FormScroll({ children }: { children: ReactNode }): ReactElement {
+export function FormScroll({ topKey, children }: { topKey: unknown; children: ReactNode }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
+
+  useEffect(() => {
+    if (topKey) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [topKey]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import type { Tone } from './Text';
 
@@ -10,6 +10,8 @@ interface IconButtonProps {
   onPress(): void;
   tone?: Tone;
   busy?: boolean;
+  /** On a white disc, to stand out on a photo. */
+  onPhoto?: boolean;
   className?: string;
 }
 
@@ -19,6 +21,7 @@ export function IconButton({
   onPress,
   tone = 'ink',
   busy = false,
+  onPhoto = false,
   className = '',
 }: IconButtonProps): ReactElement {
   return (
@@ -29,7 +32,13 @@ export function IconButton({
       onPress={onPress}
       className={`h-touch w-touch items-center justify-center rounded-full active:opacity-60 ${className}`}
     >
-      {busy ? <ActivityIndicator color={colors[tone]} /> : <Icon size={22} color={colors[tone]} />}
+      <View className={`h-9 w-9 items-center justify-center rounded-full ${onPhoto ? 'bg-surface' : ''}`}>
+        {busy ? (
+          <ActivityIndicator color={colors[tone]} />
+        ) : (
+          <Icon size={onPhoto ? 18 : 22} color={colors[tone]} />
+        )}
+      </View>
     </Pressable>
   );
 }

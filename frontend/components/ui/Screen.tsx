@@ -26,6 +26,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** The grey ground on which cards stand out. */
   canvas?: boolean;
+  /** Scrolls back to the top whenever this changes to something, such as a new banner. */
+  topKey?: unknown;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function Screen({
   inTabs = false,
   scroll = true,
   canvas = false,
+  topKey,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -73,7 +76,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <FormScroll>
+          <FormScroll topKey={topKey}>
             <View
               className="grow gap-section px-screen"
               style={{ paddingBottom: footer ? space.section : bottomSpace + space.row }}

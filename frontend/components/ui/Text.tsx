@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typeScale } from '@/constants/theme';
 
 const VARIANTS = {
-  price: 'font-heavy text-price',
-  title: 'font-heavy text-title',
-  verdict: 'font-heavy text-verdict',
-  heading: 'font-heavy text-heading',
-  body: 'font-regular text-body',
-  bodyStrong: 'font-medium text-body',
-  small: 'font-regular text-small',
-  smallStrong: 'font-medium text-small',
-  caption: 'font-regular text-caption',
-  captionStrong: 'font-medium text-caption',
-  label: 'font-medium text-caption uppercase tracking-wider',
+  price: { classes: 'font-heavy text-price', scale: typeScale.price },
+  title: { classes: 'font-heavy text-title', scale: typeScale.title },
+  verdict: { classes: 'font-heavy text-verdict', scale: typeScale.verdict },
+  heading: { classes: 'font-heavy text-heading', scale: typeScale.heading },
+  body: { classes: 'font-regular text-body', scale: typeScale.body },
+  bodyStrong: { classes: 'font-medium text-body', scale: typeScale.body },
+  button: { classes: 'font-medium text-button', scale: typeScale.button },
+  small: { classes: 'font-regular text-small', scale: typeScale.small },
+  smallStrong: { classes: 'font-medium text-small', scale: typeScale.small },
+  caption: { classes: 'font-regular text-caption', scale: typeScale.caption },
+  captionStrong: { classes: 'font-medium text-caption', scale: typeScale.caption },
+  bar: { classes: 'font-regular text-bar', scale: typeScale.bar },
+  barStrong: { classes: 'font-medium text-bar', scale: typeScale.bar },
+  label: { classes: 'font-medium text-caption uppercase tracking-wider', scale: typeScale.caption },
 } as const;
 
 const TONES = {
@@ -38,10 +42,11 @@ export interface TextProps extends NativeTextProps {
 
 /** Size, weight and colour come from `variant` and `tone`; `className` is for layout. */
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: TextProps): ReactElement {
+  const { classes, scale } = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={scale.maxScale}
+      className={`${classes} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

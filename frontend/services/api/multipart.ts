@@ -1,2 +1,2 @@
-/** Without this axios labels the form as URL-encoded, and Android refuses to send it. */
+/** axios defaults a POST to URL-encoded, and Android refuses to send a form with that label. */
 export const MULTIPART_HEADERS: Record<string, string> = { 'Content-Type': 'multipart/form-data' };
