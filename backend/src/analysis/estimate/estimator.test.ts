@@ -34,6 +34,7 @@ describe('the guide', () => {
     ['Miles Davis vinyl record', 'vinyl record'],
     ['sealed vinyl record', 'vinyl record'],
     ['lot of 10 DVDs', 'DVD'],
+    ['Kindle with cover', 'Kindle cover'],
     ['Sony camcorder', 'Sony camcorder for parts'],
     ['14K gold ring', 'sterling silver 925 ring'],
     ['sterling silver 925 ring', '14K gold plated ring'],

@@ -174,7 +174,7 @@ export function consultGuide(described: RecognizedItem, catalog: Catalog, thisYe
   const mayBeFake = brand !== null && isOftenFaked(brand) && group !== 'beauty';
 
   return {
-    level: level + besides(metal, branded + lined) + logOf(ofKind('part', 'copy')),
+    level: level + besides(metal, branded + lined) + logOf(ofKind('part', 'accessory', 'copy')),
     terms: {
       type: typical - level,
       brand: Math.min(branded, MASS_MARKET),

@@ -30,6 +30,9 @@ export interface Mentions {
 const WITH_WORDS = new Set(['with', 'w', 'includes', 'including', 'incl', 'no', 'without']);
 const FITS_WORDS = new Set(['for', 'fits', 'compatible']);
 
+/** "For men" and "for sale" name nothing that the item fits. */
+const NOT_A_DEVICE = /^(?:(?:wo)?m[ae]ns?|her|him|kids|boys|girls|sale|parts|repair)$/;
+
 export function covers(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
@@ -75,7 +78,10 @@ export function findMentions(title: string, catalog: Catalog): Mentions {
   const names = [...brands, ...lines, ...subjects, ...named];
   const turnAt = (turns: Set<string>): number => {
     const at = words.findIndex(
-      (word, start) => turns.has(word) && !names.some((name) => covers(name, { start, end: start + 1 })),
+      (word, start) =>
+        turns.has(word) &&
+        !NOT_A_DEVICE.test(words[start + 1] ?? '') &&
+        !names.some((name) => covers(name, { start, end: start + 1 })),
     );
     return at < 0 ? words.length : at;
   };

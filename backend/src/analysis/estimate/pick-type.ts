@@ -27,6 +27,7 @@ const POINTS = {
   beforeNoun: -1,
   modifiesNext: -1,
   includedWithLine: -4,
+  unlikeLine: -2.5,
   inAside: -2.2,
   inName: -4.5,
   usualType: 3.2,
@@ -47,20 +48,27 @@ function pointsFor(mention: TypeMention, { types, asideAt, fitsAt }: Mentions, c
   const next = others.filter(
     (other) => other.start > mention.start && other.start <= mention.end && !inName(other),
   );
+  const suitsLine = clues.lines.some(
+    (line) => line.group === group || (line.group === 'consoles' && group === 'video_games'),
+  );
+  // "Basketball" beside a line of shoes is no ball. Garments are spared, since they often bear such names.
+  const isStray =
+    mention.vague &&
+    clues.lines.length > 0 &&
+    !suitsLine &&
+    !isAccessory(mention.entry) &&
+    GROUPS[group].family !== 'clothing';
   const fits = isInCategory(mention.entry, clues.category);
   const signs: [boolean, number][] = [
-    [true, mention.vague ? POINTS.vague : POINTS.named],
+    // Of two vague words the later is the noun, as in "patch doll".
+    [true, mention.vague ? POINTS.vague + mention.start / 100 : POINTS.named],
     [lengthOf(mention) > 1 && !mention.vague, POINTS.severalWords],
     [fits && clues.category !== 'other', POINTS.inCategory],
     // Almost anything can be a collectible.
     [!fits && clues.category !== 'other' && clues.category !== 'collectibles', POINTS.outOfCategory],
     [clues.brands.some((brand) => brand.makes.has(group)), POINTS.brandMakesIt],
-    [
-      clues.lines.some(
-        (line) => line.group === group || (line.group === 'consoles' && group === 'video_games'),
-      ),
-      POINTS.lineIsOne,
-    ],
+    [suitsLine, POINTS.lineIsOne],
+    [isStray, POINTS.unlikeLine],
     [GROUPS[group].titled && !mention.vague, POINTS.titledMedium],
     [others.some((other) => other.entry.group === group), POINTS.echoed],
     [next.length > 0, POINTS.beforeNoun],

@@ -25,6 +25,11 @@ describe('the type', () => {
     expect(read(title).type?.name).toBe(type);
   });
 
+  it('of a scan title is the type that the scan named', () => {
+    const misread = catalog.types.entries.filter((type) => read(`Blue ${type.name}`).type !== type);
+    expect(misread.map(({ name }) => name)).toEqual([]);
+  });
+
   it('is a record in the records category, whatever the album is called', () => {
     expect(read('Leather Jacket Love Song', { category: 'vinyl_records' }).type.name).toBe('vinyl record');
   });
@@ -37,6 +42,7 @@ describe('the type', () => {
 describe('the brand', () => {
   it.each([
     ['patagonia fleece', 'Patagonia'],
+    ['Jacket for men Carhartt', 'Carhartt'],
     ['Coach leather purse', 'Coach'],
     ['Apple pie plate', undefined],
     ['Tiffany style lamp', undefined],

@@ -14,7 +14,7 @@ import {
   plausibleLines,
   typeOfLine,
 } from './pick-names.ts';
-import { pickType, type PickedType } from './pick-type.ts';
+import { isAccessory, pickType, type PickedType } from './pick-type.ts';
 import type { PriceWord } from './tables.ts';
 import { findCondition, findLot, findPriceWords, type Lot } from './title-facts.ts';
 import { findYears } from './title-years.ts';
@@ -133,6 +133,10 @@ export function recognize(
   const years = stated ?? yearsMade([line, type, brand]);
   const head = picked?.mention;
   const isPlural = Boolean(head && !head.key.endsWith('s') && mentions.words[head.end - 1]?.endsWith('s'));
+  // "Kindle cover" is a cover, but "Kindle with cover" is a Kindle, and a phone case is priced as one already.
+  const canBeAccessory = mentions.asideAt === mentions.words.length && !(type && isAccessory(type));
+  // An unnamed garment is still cheaper in a toddler's size.
+  const wordsGroup = group ?? (description.category.endsWith('clothing') ? 'tops' : null);
   // "Leather" is already in the price of a leather jacket.
   const typeWords = type?.name.toLowerCase().split(' ') ?? [];
   const priced = mentions.words.flatMap((word, start) =>
@@ -154,7 +158,11 @@ export function recognize(
     unlistedBrand: typedBrand ? null : typed,
     isDated: stated !== null,
     condition: description.condition ?? findCondition(mentions.words, names),
-    priceWords: findPriceWords(mentions.words, group, [...names, ...priced, ...(head ? [head] : [])]),
+    priceWords: findPriceWords(mentions.words, wordsGroup, [
+      ...names,
+      ...priced,
+      ...(head ? [head] : []),
+    ]).filter((word) => word.kind !== 'accessory' || canBeAccessory),
     lot: findLot(freeWords, isPlural),
   };
 }

@@ -40,7 +40,7 @@ const priceWordSchema = z.object({
   /** Of the words of one kind, only the first in the file counts: "plated" outranks "14K". */
   // prettier-ignore
   kind: z.enum([
-    'fault', 'part', 'copy', 'gold', 'silver', 'stone', 'material', 'wearer', 'feature', 'edition', 'signature',
+    'fault', 'part', 'accessory', 'copy', 'gold', 'silver', 'stone', 'material', 'wearer', 'feature', 'edition', 'signature',
     'grade', 'size', 'set',
   ]),
   appliesTo: cell.list.pipe(z.array(z.enum([...groupSchema.options, ...familySchema.options]))),
