@@ -24,7 +24,7 @@ export function VerdictCard({ scan, compact }: { scan: SavedScan; compact: boole
   }, [verdict, spoken]);
 
   return (
-    <View className={`items-center rounded-hero bg-primary px-4 ${compact ? 'py-2' : 'gap-1 py-4'}`}>
+    <View className={`items-center rounded-hero bg-primary px-4 ${compact ? 'py-3' : 'gap-1 py-4'}`}>
       <View accessible role="status" aria-label={spoken}>
         <VerdictChip large verdict={verdict} />
       </View>

@@ -31,9 +31,8 @@ export function ChipGroup<Value extends string>({
       {scroll ? (
         <ScrollView
           horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-screen"
-          contentContainerClassName="gap-2 px-screen"
+          className="-mx-screen -mb-1.5 web:[scrollbar-width:thin]"
+          contentContainerClassName="gap-2 px-screen pb-1.5"
         >
           {chips}
         </ScrollView>

@@ -38,6 +38,7 @@ export function Photo({ name = '', label, fit = 'cover', className }: PhotoProps
       {uri ? (
         <Image
           source={{ uri }}
+          accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
           contentFit={fit}
           style={StyleSheet.absoluteFill}

@@ -35,7 +35,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
-          className="min-h-12 min-w-0 flex-1 py-2 font-regular text-field text-ink web:outline-none"
+          className="min-h-12 min-w-0 flex-1 py-3 font-regular text-field text-ink web:outline-none web:[field-sizing:content]"
           {...props}
           onFocus={(event) => {
             setFocused(true);
