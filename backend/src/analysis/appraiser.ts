@@ -11,6 +11,7 @@ export function createAppraiser(market: MarketSearch, estimate: Estimator): Appr
   return async ({ doubtful, evidence, tips, ...item }, opinionUsd, signal) => {
     const { searchQuery: query, broaderQuery, brand } = item;
     const search = await market.find({ query, broaderQuery, brand }, signal);
+    signal.throwIfAborted();
     const price = estimate(item, { search, opinionUsd, doubtful });
     const atThriftPrice = {
       medianUsd: price.medianUsd,

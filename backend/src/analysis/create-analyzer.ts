@@ -1,5 +1,6 @@
 import { PHOTO_SLOTS } from '@thrift/core';
 import { ApiError } from '../api-error.ts';
+import { SetupError } from '../config/setup-error.ts';
 import { loadCatalog } from '../knowledge/catalog.ts';
 import { createAppraiser } from './appraiser.ts';
 import { createEstimator } from './estimate/estimator.ts';
@@ -30,7 +31,7 @@ export function createAnalyzer(
     if (closing.signal.aborted) return;
     pool = new EnginePool(encoderFile);
     await pool.started().catch(() => {
-      if (!closing.signal.aborted) throw new Error('The engine process could not start');
+      if (!closing.signal.aborted) throw new SetupError('The engine process could not start');
     });
     running = { pool, imageModel: encoderFile && IMAGE_MODEL_NAME };
   });
@@ -72,6 +73,7 @@ export function createAnalyzer(
 
     async close() {
       closing.abort();
+      vision?.close();
       await ready.catch(() => {});
       await pool?.close();
     },
