@@ -2,7 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    env: { ORT_DISABLE_TELEMETRY: '1' },
+    // No test may download the image model: nothing listens on this port.
+    env: { HF_ENDPOINT: 'http://127.0.0.1:1' },
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

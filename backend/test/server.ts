@@ -21,7 +21,8 @@ export interface RunningServer extends ServerProcess {
 }
 
 // The developer's own settings must not point a test at a real service. Downloaded weights are shared.
-const UNSET = Object.fromEntries(SETTING_NAMES.filter((name) => name !== 'MODEL_DIR').map((n) => [n, '']));
+const SHARED = ['MODEL_DIR', 'HF_ENDPOINT'];
+const UNSET = Object.fromEntries(SETTING_NAMES.filter((name) => !SHARED.includes(name)).map((n) => [n, '']));
 
 /** Runs the built backend (`npm run build -w backend`) on a free port, with a data folder of its own. */
 export function spawnServer(env: Record<string, string> = {}): ServerProcess {
