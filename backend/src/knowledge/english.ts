@@ -9,6 +9,16 @@ const WORDS = new Set(
   ),
 );
 
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** The one English word that differs from this in a single letter, if there is exactly one. */
+export function respell(word: string): string | null {
+  const near = [...word]
+    .flatMap((_, at) => ALPHABET.map((letter) => word.slice(0, at) + letter + word.slice(at + 1)))
+    .filter(isEnglishWord);
+  return near.length === 1 ? near[0]! : null;
+}
+
 export function isEnglishWord(word: string): boolean {
   return WORDS.has(word);
 }

@@ -5,18 +5,22 @@ import { readTables } from './table.ts';
 
 /** A sentence for the image model, and what it means when a photo matches it best. */
 const lookSchema = z.object({
-  facet: z.enum(['type', 'scene', 'color', 'pattern', 'material', 'wear', 'decade']),
-  /** Blank for the alternatives that mean "nothing worth saying". */
-  value: cell.optionalName,
+  facet: z.enum(['type', 'scene', 'color', 'pattern', 'material', 'motif', 'wear', 'decade']),
+  /** Each is put in place of `{}` in the prompt. Blank for the alternatives that mean "nothing worth saying". */
+  value: cell.list,
   /** Blank for every group. */
   groups: cell.list.pipe(z.array(groupSchema)),
   prompt: cell.name,
 });
 
-export type Look = z.infer<typeof lookSchema>;
+export type Look = Omit<z.infer<typeof lookSchema>, 'value'> & { value: string | null };
 
 export function loadLooks(): Look[] {
-  return readTables('looks', lookSchema);
+  return readTables('looks', lookSchema).flatMap((row): Look[] =>
+    row.value.length === 0
+      ? [{ ...row, value: null }]
+      : row.value.map((value) => ({ ...row, value, prompt: row.prompt.replace('{}', value) })),
+  );
 }
 
 /** The sentences that stand for the catalog's entries. */

@@ -21,7 +21,7 @@ export interface BrandChoice {
 const ACCEPT_AT = 3.5;
 const LOOK_CANDIDATES = 3;
 /** A logo or design alone must take this share among all brands, and match this well. */
-const BY_LOOK = { share: Number(process.env.BS ?? 0.9), score: Number(process.env.BL ?? -6) };
+const BY_LOOK = { share: Number(process.env.BS ?? 0.85), logoShare: Number(process.env.BG ?? 0.6), score: Number(process.env.BL ?? -6) };
 
 /** 1 where the brand makes this kind of item, 0.5 where it makes a related kind, 0 where it could not be its maker. */
 function fitOf(brand: Brand, types: TypeRanking): number {
@@ -43,7 +43,7 @@ function weigh({ entry, key, errors, print, coverage }: Sighting<Brand>, fit: nu
     4 * (Math.min(1, fit) - 0.6) +
     3 * Math.sqrt(lookShare) -
     (10 * errors) / key.length -
-    (errors >= 1 ? 1 : 0) -
+    (errors >= 1 ? (key.length < 7 && lookShare < 0.05 ? 2.5 : 1) : 0) -
     (isEverydayWord ? 1.5 + 1.5 * (1 - coverage) : 0) -
     (key.length <= 2 ? 1 : 0) -
     (print.peripheral && print.slot === 'item' ? 0.7 : 0) -
@@ -67,6 +67,15 @@ function halfRead(seen: Observation, favourites: Ranked<Brand>[]): Sighting<Bran
   });
 }
 
+/** A logo or design alone. "Polo Ralph Lauren" and "Ralph Lauren" are one guess, not rivals. */
+function recogniseByLook(ranking: Ranked<Brand>[], types: TypeRanking): BrandChoice | null {
+  const { entry: brand, score } = ranking[0]!;
+  const share = shareOf(ranking, ({ name }) => name.includes(brand.name) || brand.name.includes(name));
+  if (share < (brand.logo ? BY_LOOK.logoShare : BY_LOOK.share) || score < BY_LOOK.score) return null;
+  if (fitOf(brand, types) < 0.9) return null;
+  return { name: brand.name, known: brand, isGuess: true, evidence: `The logo or design looks like ${brand.name}` };
+}
+
 /** The brand that the photos show, if any. */
 export function chooseBrand(seen: Observation, types: TypeRanking): BrandChoice | null {
   const byLook = Object.values(seen.likeness).map((likeness) =>
@@ -86,10 +95,5 @@ export function chooseBrand(seen: Observation, types: TypeRanking): BrandChoice 
     return { name: entry.name, known: entry, isGuess: false, evidence: reads(print, entry.name) };
   }
 
-  const recognised = byLook
-    .map(([first]) => first!)
-    .find(({ entry, share, score }) => share >= BY_LOOK.share && score >= BY_LOOK.score && fitOf(entry, types) > 0.9);
-  if (!recognised) return null;
-  const { name } = recognised.entry;
-  return { name, known: recognised.entry, isGuess: true, evidence: `The logo or design looks like ${name}` };
+  return byLook.map((ranking) => recogniseByLook(ranking, types)).find(Boolean) ?? null;
 }

@@ -1,16 +1,14 @@
 import type { Category } from '@thrift/core';
 import { ApiError } from '../../api-error.ts';
 import { describeYears } from '../../knowledge/era.ts';
-import type { ItemType } from '../../knowledge/schema.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import { dateItem, readCoinYear } from './dating.ts';
-import { readHeadline } from './headline.ts';
+import { isTitled, readHeadline } from './headline.ts';
 import { findKind, type Kind } from './kind.ts';
 import { readModelNumber } from './model-number.ts';
 import { nameItem } from './naming.ts';
 import type { Observation } from './observation.ts';
 import { chooseSubject } from './subject.ts';
-import { findCondition, readMaterial, seeTrait } from './traits.ts';
+import { findCondition, readMaterial, seeMotif, seeTrait } from './traits.ts';
 import type { Identification } from './types.ts';
 import { reads } from './wording.ts';
 
@@ -19,16 +17,10 @@ const NO_ITEM_MESSAGE =
 
 /** Below this probability of even the item's group, the answer is a guess. */
 const SURE_OF_TYPE = 0.5;
-/** A headline on goods without titles, such as a slogan or a product name, must be their largest print. */
-const HEADLINE_PROMINENCE = { titled: 0.3, other: 0.8 };
 
 function categoryOf(chosen: Category, detected: Category, isVintage: boolean): Category {
   if (chosen !== 'other') return chosen;
   return detected === 'modern_clothing' && isVintage ? 'vintage_clothing' : detected;
-}
-
-function isTitled(type: ItemType | null): boolean {
-  return type !== null && (GROUPS[type.group].titled || type.group === 'board_games');
 }
 
 function suggestPhotos({ type, brand, scene }: Kind, seen: Observation): string[] {
@@ -52,10 +44,8 @@ export function identify(seen: Observation, thisYear: number): Identification {
   const known = [brand?.known ?? brand, line?.line, subject?.subject, type].flatMap((entry) =>
     entry ? [entry.name, ...('aliases' in entry ? entry.aliases : [])] : [],
   );
-  const headline =
-    kind.scene === 'item' && !line && group !== 'coins'
-      ? readHeadline(seen.prints, known, HEADLINE_PROMINENCE[isTitled(type) ? 'titled' : 'other'])
-      : null;
+  const headline = type && kind.scene === 'item' && !line ? readHeadline(seen, type, known) : null;
+  const motif = type && kind.scene === 'item' && !line && !subject ? seeMotif(seen, type) : null;
 
   const facts = [line?.line, brand?.known, type].flatMap((fact) => fact ?? []);
   const dated = dateItem(seen, type, facts, thisYear);
@@ -72,6 +62,7 @@ export function identify(seen: Observation, thisYear: number): Identification {
       line: line?.line.name,
       model: line ? null : model?.code,
       headline,
+      motif,
       year: coinYear?.toString(),
       material,
       looks,

@@ -11,7 +11,7 @@ import { rank, shareOf, type Ranked } from './ranking.ts';
 export type TypeRanking = Ranked<ItemType>[];
 
 /** Each vote is in log-odds, added to the image model's. */
-const VOTES = { category: 6, clueGroup: 2, clueType: 2, named: 2, prominence: 2, lineType: 3, lineGroup: 2 };
+const VOTES = { category: 6, clueGroup: 2, clueType: 2, named: 2.5, prominence: 2, lineType: 3, lineGroup: 2 };
 /** Without an image model every type starts here, and only votes can lift one. */
 const UNSEEN = -12;
 const SPECIFIC_ENOUGH = 0.45;
@@ -47,10 +47,11 @@ function votesInPrint(seen: Observation): Map<ItemType | Group, number> {
     vote(catalog.types.get(type ?? ''), VOTES.clueType);
   }
   if (/^97[89]\d{10}$/.test(seen.barcode ?? '')) vote(catalog.types.get('book'), 2 * VOTES.category);
-  for (const print of prints) {
-    for (const { entry, key } of catalog.types.findIn(print.words)) {
-      vote(entry, (VOTES.named + VOTES.prominence * print.prominence) / (VAGUE_WORDS.byKey.has(key) ? 2 : 1));
-    }
+  const named = prints.flatMap((print) => catalog.types.findIn(print.words).map((match) => ({ ...match, print })));
+  for (const { entry, key, print } of named) {
+    const repeats = Math.min(2, named.filter((other) => other.entry === entry).length - 1);
+    const weight = VOTES.named + VOTES.prominence * print.prominence + repeats;
+    vote(entry, VAGUE_WORDS.byKey.has(key) ? weight / 2 : weight);
   }
   for (const { entry: line, errors } of seen.lines) {
     const withBrand = seen.brands.some(({ entry }) => entry.name === line.brand);

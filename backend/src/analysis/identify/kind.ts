@@ -48,7 +48,7 @@ export function findKind(seen: Observation, thisYear: number): Kind | null {
   const listed = chooseBrand(seen, types);
   const line = chooseLine(seen, types, listed, showsItem ? bestTypeScore : Infinity);
   const implied = line && (!listed || listed.isGuess) ? brandOfLine(line, seen) : null;
-  const brand = implied ?? listed ?? readUnlistedBrand(seen, scene === 'clothing label' || !seen.likeness.item);
+  const brand = implied ?? listed ?? readUnlistedBrand(seen, showsItem ? types[0]!.entry : null);
 
   const year = readCoinYear(seen.prints, thisYear);
   const isOutOfYears = ({ group, firstYear, lastYear }: ItemType): boolean =>

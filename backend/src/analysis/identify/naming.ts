@@ -8,6 +8,8 @@ export interface NameParts {
   line?: string | null;
   model?: string | null;
   headline?: string | null;
+  /** What it depicts or is set with, judged by eye. */
+  motif?: string | null;
   year?: string | null;
   /** Stated on the item, as a fibre or a hallmark is. */
   material?: string | null;
@@ -47,7 +49,7 @@ function countWords(text: string): number {
 
 /** Every word must match on eBay, so a query takes the telling parts first and stops early. */
 function toQuery(parts: NameParts, wanted: (keyof NameParts)[]): string {
-  const order: (keyof NameParts)[] = ['vintage', 'year', 'brand', 'subject', 'line', 'model', 'headline', 'material', 'looks', 'type'];
+  const order: (keyof NameParts)[] = ['vintage', 'year', 'brand', 'subject', 'line', 'model', 'headline', 'material', 'looks', 'motif', 'type'];
   const build = (keys: (keyof NameParts)[]): string =>
     join(order.filter((key) => keys.includes(key)).flatMap((key) => parts[key]));
   const taken: (keyof NameParts)[] = [];
@@ -62,16 +64,16 @@ function toQuery(parts: NameParts, wanted: (keyof NameParts)[]): string {
 
 /** `isTitled` goods, such as records and books, are searched by artist and title, not by their publisher. */
 export function nameItem(parts: NameParts, isTitled: boolean): Names {
-  const { brand, subject, line, model, headline, year, material, looks = [], vintage, type } = parts;
+  const { brand, subject, line, model, headline, motif, year, material, looks = [], vintage, type } = parts;
   const hasOwnName = isTitled && Boolean(subject ?? line ?? headline);
   const title = hasOwnName
     ? join([subject, line, headline, type])
-    : join([vintage, year, brand, subject, line, model, headline, ...looks, material, type]);
+    : join([vintage, year, brand, subject, line, model, headline, ...looks, material, motif, type]);
   const searchQuery = toQuery(
     { ...parts, looks: looks.filter(Boolean).slice(-1) },
     hasOwnName
       ? ['subject', 'line', 'headline', 'type']
-      : ['brand', 'line', 'subject', 'year', 'type', 'model', 'headline', 'material', 'vintage', 'looks'],
+      : ['brand', 'line', 'subject', 'year', 'type', 'model', 'headline', 'material', 'motif', 'vintage', 'looks'],
   );
   const broader = toQuery(parts, [hasOwnName ? (subject ? 'subject' : 'headline') : brand ? 'brand' : 'subject', 'type']);
   return {

@@ -9,6 +9,8 @@ export interface Print extends TextLine {
   words: string[];
   /** Its height against the largest legible line in the same photo, up to 1. */
   prominence: number;
+  /** One of many lines of one size: a track list, a blurb or care instructions. */
+  isSmallPrint: boolean;
   /** At the rim of the photo, where the next item on the rack shows. */
   peripheral: boolean;
   /** Part of a shop's price sticker. */
@@ -17,6 +19,9 @@ export interface Print extends TextLine {
 
 const PRICE = /[$£€] ?\d|^\d{1,3}[.,]\d\d$/;
 const RIM = 0.42;
+const WORDY_LENGTH = 14;
+const SAME_SIZE = Math.log(1.25);
+const BLOCK_LINES = 4;
 
 function givesAwaySticker({ text }: TextLine): boolean {
   return PRICE.test(text) || NOT_NAMES.findIn(toWords(text)).some(({ entry }) => entry.kind === 'sticker');
@@ -43,7 +48,13 @@ export function toPrints({ slot, lines }: PhotoReading): Print[] {
   }));
   const legible = prints.filter(({ words, onSticker }) => !onSticker && /[a-z]{3}/.test(words.join('')));
   const tallest = Math.max(0, ...legible.map(({ box }) => box.height));
-  return prints.map((print) => ({ ...print, prominence: Math.min(1, print.box.height / tallest) }));
+  const wordy = legible.filter(({ text }) => text.length >= WORDY_LENGTH);
+  return prints.map((print) => ({
+    ...print,
+    prominence: Math.min(1, print.box.height / tallest),
+    isSmallPrint:
+      wordy.filter(({ box }) => Math.abs(Math.log(box.height / print.box.height)) < SAME_SIZE).length >= BLOCK_LINES,
+  }));
 }
 
 /** The marks that show, within one line or across several. */

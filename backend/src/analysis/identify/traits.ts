@@ -1,13 +1,14 @@
 import type { Condition } from '@thrift/core';
-import type { Look } from '../../knowledge/looks.ts';
+import { promptFor, type Look } from '../../knowledge/looks.ts';
 import { appliesTo, MARKS } from '../../knowledge/marks.ts';
-import type { Group } from '../../knowledge/schema.ts';
+import type { Group, ItemType } from '../../knowledge/schema.ts';
 import type { Likeness } from '../read/image-model/labels.ts';
 import type { Observation } from './observation.ts';
 import { findMarks } from './prints.ts';
 import { rank } from './ranking.ts';
 
 const SURE_SHARE = { color: 0.8, pattern: 0.85, material: 0.9, wear: 0.97, decade: 0.6 };
+const MOTIF = { share: 0.7, lead: -1 };
 
 /** The value of a facet, where the image model is sure of it. */
 export function seeTrait(
@@ -20,6 +21,16 @@ export function seeTrait(
   const options = looks.filter((look) => look.facet === facet && appliesTo(look, group));
   const [first] = rank(options, ({ prompt }) => likeness(prompt));
   return first && first.share >= SURE_SHARE[facet] ? first.entry.value : null;
+}
+
+/** What the item depicts or is set with, where saying so describes the photo about as well as its type does. */
+export function seeMotif({ looks, likeness: { item } }: Observation, type: ItemType): string | null {
+  if (!item) return null;
+  const motifs = looks.filter((look) => look.facet === 'motif' && appliesTo(look, type.group));
+  const [first] = rank(motifs, ({ prompt }) => item(prompt));
+  if (process.env.DBG && first) console.log('   motif', first.entry.value, first.share.toFixed(2), (first.score - item(promptFor.type(type))).toFixed(1));
+  const isSure = first && first.share >= MOTIF.share && first.score >= item(promptFor.type(type)) + MOTIF.lead;
+  return isSure ? first.entry.value : null;
 }
 
 /** A fibre or hallmark that is stated on the item. */

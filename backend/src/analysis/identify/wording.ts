@@ -1,4 +1,3 @@
-import { isEnglishWord } from '../../knowledge/english.ts';
 import { NOT_NAMES } from '../../knowledge/marks.ts';
 import type { Print } from './prints.ts';
 
@@ -17,8 +16,4 @@ export function reads({ slot }: Print, name: string): string {
 export function fillerShare({ words }: Print): number {
   const matches = NOT_NAMES.findIn(words);
   return words.filter((_, at) => matches.some(({ start, end }) => start <= at && at < end)).length / words.length;
-}
-
-export function isAllEnglish({ words }: Print): boolean {
-  return words.every(isEnglishWord);
 }

@@ -15,6 +15,8 @@ export interface TextBox {
   height: number;
   /** Radians, clockwise from left-to-right. */
   angle: number;
+  /** For lettering set in an arc: at a distance d from its middle, the line has dropped by bend × d². */
+  bend: number;
 }
 
 export interface TextLine {

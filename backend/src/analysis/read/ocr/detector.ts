@@ -42,6 +42,7 @@ export async function detectText(network: Network, photo: Pixels): Promise<TextB
       width: box.width * Math.hypot(cos * scaleX, sin * scaleY),
       height: box.height * Math.hypot(sin * scaleX, cos * scaleY),
       angle: Math.atan2(sin * scaleY, cos * scaleX),
+      bend: box.bend / scaleX,
     };
   });
 }

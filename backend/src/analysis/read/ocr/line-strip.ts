@@ -27,10 +27,15 @@ export function cutStrip({ data, width, height }: Pixels, box: TextBox): Float32
   const strip = new Float32Array(3 * area);
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
 
-  for (let row = 0; row < STRIP_HEIGHT; row++) {
-    const across = ((row + 0.5) / STRIP_HEIGHT - 0.5) * box.height;
-    for (let column = 0; column < columns; column++) {
-      const along = ((column + 0.5) / columns - 0.5) * box.width;
+  for (let column = 0; column < columns; column++) {
+    const distance = ((column + 0.5) / columns - 0.5) * box.width;
+    // Letters in an arc stand square to the arc, not to the box.
+    const lean = Math.atan(2 * box.bend * distance);
+    const [leanCos, leanSin] = [Math.cos(lean), Math.sin(lean)];
+    for (let row = 0; row < STRIP_HEIGHT; row++) {
+      const offset = ((row + 0.5) / STRIP_HEIGHT - 0.5) * box.height;
+      const along = distance - offset * leanSin;
+      const across = box.bend * distance * distance + offset * leanCos;
       const x = Math.max(0, Math.min(width - 1, box.x - 0.5 + along * cos - across * sin));
       const y = Math.max(0, Math.min(height - 1, box.y - 0.5 + along * sin + across * cos));
       const [partX, partY] = [x % 1, y % 1];

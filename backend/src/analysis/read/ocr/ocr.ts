@@ -15,7 +15,7 @@ const VOTES_TO_SETTLE = 2;
 const STEEP = Math.PI / 4;
 
 function turnOver(box: TextBox): TextBox {
-  return { ...box, angle: box.angle + Math.PI };
+  return { ...box, angle: box.angle + Math.PI, bend: -box.bend };
 }
 
 function isSure({ text, confidence }: TextLine): boolean {
@@ -92,6 +92,7 @@ export class Ocr {
         width: box.width / longEdge,
         height: box.height / longEdge,
         angle: box.angle,
+        bend: box.bend * longEdge,
       },
     };
   }

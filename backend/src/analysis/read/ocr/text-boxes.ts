@@ -1,12 +1,14 @@
 import type { TextBox } from '../types.ts';
 
-const TEXT_PIXEL_SCORE = 0.15;
-const MIN_BOX_SCORE = 0.35;
+const TEXT_PIXEL_SCORE = Number(process.env.PS ?? 0.15);
+const MIN_BOX_SCORE = Number(process.env.BX ?? 0.35);
 const MIN_BOX_SIDE = 3;
 /** The detector marks a shrunken core of each line; this grows it back. */
-const GROWTH = 1.6;
+const GROWTH = Number(process.env.GR ?? 1.6);
 /** A blob this close to square has no direction of its own, and is taken as level. */
 const MIN_ELONGATION = 1.6;
+/** A line is taken as an arc when that makes it this much thinner. */
+const MAX_ARC_THICKNESS = 0.8;
 
 /** Collects the patch of text pixels around `start` into `members`, and clears it from the map. */
 function takePatch(scores: Float32Array, width: number, start: number, members: Int32Array): [number, number] {
@@ -48,25 +50,52 @@ function mainAngle(members: Int32Array, width: number): number {
   return xx + yy + gap < MIN_ELONGATION ** 2 * (xx + yy - gap) ? 0 : Math.atan2(2 * xy, xx - yy) / 2;
 }
 
+/** The least-squares parabola through points, as the multiple of their squared distance from the middle. */
+function fitBend(along: Float32Array, across: Float32Array, middle: number): number {
+  let [sumD, sumDD, sumY, sumDY] = [0, 0, 0, 0];
+  for (let index = 0; index < along.length; index++) {
+    const squared = (along[index]! - middle) ** 2;
+    sumD += squared;
+    sumDD += squared * squared;
+    sumY += across[index]!;
+    sumDY += squared * across[index]!;
+  }
+  return (along.length * sumDY - sumD * sumY) / (along.length * sumDD - sumD * sumD) || 0;
+}
+
+function extent(values: Float32Array): { middle: number; size: number } {
+  let [least, most] = [Infinity, -Infinity];
+  for (const value of values) {
+    if (value < least) least = value;
+    if (value > most) most = value;
+  }
+  return { middle: (least + most) / 2, size: most - least + 1 };
+}
+
 function enclose(members: Int32Array, width: number): TextBox {
   const angle = mainAngle(members, width);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const index of members) {
-    const x = index % width;
-    const y = (index - x) / width;
-    left = Math.min(left, x * cos + y * sin);
-    right = Math.max(right, x * cos + y * sin);
-    top = Math.min(top, y * cos - x * sin);
-    bottom = Math.max(bottom, y * cos - x * sin);
+  const along = new Float32Array(members.length);
+  const across = new Float32Array(members.length);
+  for (let index = 0; index < members.length; index++) {
+    const x = members[index]! % width;
+    const y = (members[index]! - x) / width;
+    along[index] = x * cos + y * sin;
+    across[index] = y * cos - x * sin;
   }
-  const [along, across] = [(left + right) / 2, (top + bottom) / 2];
+  const length = extent(along);
+  const straight = extent(across);
+  const bend = fitBend(along, across, length.middle);
+  const curved = extent(across.map((value, index) => value - bend * (along[index]! - length.middle) ** 2));
+  const isArc = curved.size < MAX_ARC_THICKNESS * straight.size;
+  const thickness = isArc ? curved : straight;
   return {
-    x: along * cos - across * sin + 0.5,
-    y: along * sin + across * cos + 0.5,
-    width: right - left + 1,
-    height: bottom - top + 1,
+    x: length.middle * cos - thickness.middle * sin + 0.5,
+    y: length.middle * sin + thickness.middle * cos + 0.5,
+    width: length.size,
+    height: thickness.size,
     angle,
+    bend: isArc ? bend : 0,
   };
 }
 
