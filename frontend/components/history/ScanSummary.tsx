@@ -15,7 +15,9 @@ export function ScanSummary({ scan }: { scan: SavedScan }): ReactElement {
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <View className="max-w-full">
-            <Text variant="heading">{formatUsd(scan.medianUsd)}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={1.5}>
+              {formatUsd(scan.medianUsd)}
+            </Text>
             <Text variant="caption" tone="muted">
               {scanDay(scan.createdAt, new Date())}
             </Text>

@@ -16,7 +16,8 @@ export function OnboardingScreen(): ReactElement {
   const advance = (): void => (step + 1 < PANELS.length ? setStep(step + 1) : void finishOnboarding());
 
   return (
-    <Screen footer={<Button label="Continue" onPress={advance} />}>
+    // The key starts each panel at its top, where large text makes it scroll.
+    <Screen key={step} footer={<Button label="Continue" onPress={advance} />}>
       <HangingTag icon={icon} />
       <View aria-live="polite" className="min-h-[190px] gap-2">
         <Text variant="label" tone="muted">

@@ -26,7 +26,7 @@ export function PaywallScreen(): ReactElement {
     <>
       {purchase.isError && <FieldError message="The subscription couldn't be started. Try again." />}
       <View>
-        <Text variant="smallStrong" className="text-center">
+        <Text variant="smallStrong" maxFontSizeMultiplier={1.5} className="text-center">
           {termsLine(offer)}
         </Text>
         <Text variant="caption" tone="muted" className="text-center">
