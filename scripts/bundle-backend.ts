@@ -1,8 +1,12 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
-import { ROOT } from './workspace.ts';
+import { isOutdated, ROOT } from './workspace.ts';
+
+// onnxruntime-node's install script downloads GPU libraries that we never use, and fails the whole install
+// where it cannot. A package cannot turn off the script of a dependency, so these ship beside the bundle.
+const SHIPPED_PACKAGES = ['onnxruntime-node', 'onnxruntime-common'];
 
 const outdir = path.join(ROOT, 'backend/dist');
 
@@ -14,7 +18,9 @@ const { outputFiles } = buildSync({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(manifest.dependencies),
+  // Keeps what is imported on demand out of the start-up.
+  splitting: true,
+  external: [...Object.keys(manifest.dependencies), ...SHIPPED_PACKAGES],
   write: false,
 });
 
@@ -24,4 +30,14 @@ for (const file of outputFiles) {
   const draft = `${file.path}.${process.pid}`;
   writeFileSync(draft, file.contents);
   renameSync(draft, file.path);
+}
+
+for (const name of SHIPPED_PACKAGES) {
+  const source = `node_modules/${name}`;
+  if (!isOutdated(`backend/dist/${source}/package.json`, [`${source}/package.json`])) continue;
+  const copy = path.join(outdir, source);
+  const draft = `${copy}.${process.pid}`;
+  cpSync(path.join(ROOT, source), draft, { recursive: true });
+  rmSync(copy, { recursive: true, force: true });
+  renameSync(draft, copy);
 }
