@@ -62,7 +62,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, onAskDelete }: Histor
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onAskDelete(scan)}
         onPress={() => swiped.current || router.navigate(ROUTES.result(scan.id))}
         onLongPress={() => swiped.current || onAskDelete(scan)}
-        className="flex-row items-center gap-row rounded-card border border-rule bg-surface p-3 active:bg-input"
+        className="flex-row flex-wrap items-center gap-row rounded-card border border-rule bg-surface p-3 active:bg-input"
       >
         <ScanSummary scan={scan} />
       </Pressable>

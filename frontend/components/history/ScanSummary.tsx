@@ -9,7 +9,7 @@ export function ScanSummary({ scan }: { scan: SavedScan }): ReactElement {
   return (
     <>
       <Photo name={scan.photoUris[0]} className="h-16 w-16 rounded-control" />
-      <View className="flex-1 gap-1">
+      <View className="shrink grow basis-[8rem] gap-1">
         <Text variant="smallStrong" numberOfLines={2}>
           {scan.title}
         </Text>
