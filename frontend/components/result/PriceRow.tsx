@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { CardRow, FieldError, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { formatPriceInput } from '@/services/format';
 
 interface PriceRowProps {
@@ -28,6 +29,8 @@ export function PriceRow({
   onChange,
 }: PriceRowProps): ReactElement {
   const input = useRef<TextInput>(null);
+  const labelWidth = useTextWidth(104);
+  const inputWidth = useTextWidth(92);
   const [typed, setTyped] = useState<string | null>(null);
   const [focused, setFocused] = useState(false);
   const text = typed ?? (value === null ? '' : formatPriceInput(value));
@@ -54,7 +57,7 @@ export function PriceRow({
         : 'border-input';
   return (
     <CardRow className="gap-y-1 pr-2">
-      <View className="grow basis-[6.5rem]">
+      <View className="grow" style={{ flexBasis: labelWidth }}>
         <Text variant={prominent ? 'bodyStrong' : 'small'} tone={prominent ? 'ink' : 'muted'}>
           {label}
         </Text>
@@ -87,7 +90,8 @@ export function PriceRow({
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          className={`min-h-touch w-[5.5rem] min-w-0 shrink py-1 pr-2 text-right text-field text-ink web:outline-none ${prominent && text ? 'font-medium' : 'font-regular'}`}
+          style={{ width: inputWidth }}
+          className={`min-h-touch min-w-0 shrink py-1 pr-2 text-right text-field text-ink web:outline-none ${prominent && text ? 'font-medium' : 'font-regular'}`}
         />
       </Pressable>
       {showError && (
