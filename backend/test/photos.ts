@@ -47,12 +47,17 @@ export function drawTag(name: string, smallPrint = ['100% COTTON', 'MACHINE WASH
   );
 }
 
-const LEFT_BARS = '0001101 0011001 0010011 0111101 0100011 0110001 0101111 0111011 0110111 0001011'.split(' ');
+const LEFT_BARS = '0001101 0011001 0010011 0111101 0100011 0110001 0101111 0111011 0110111 0001011'.split(
+  ' ',
+);
 
 /** A UPC-A barcode of 12 digits, with no number under it. */
 export function drawBarcode(digits: string, slant = 0): Promise<Buffer> {
   const codes = [...digits].map((digit) => LEFT_BARS[Number(digit)]!);
-  const right = codes.slice(6).join('').replace(/./g, (bit) => (bit === '1' ? '0' : '1'));
+  const right = codes
+    .slice(6)
+    .join('')
+    .replace(/./g, (bit) => (bit === '1' ? '0' : '1'));
   const bars = [...`101${codes.slice(0, 6).join('')}01010${right}101`]
     .map((bit, index) => (bit === '1' ? `M${315 + 6 * index} 370 h6 v160 h-6 Z` : ''))
     .join('');

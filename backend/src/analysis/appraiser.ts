@@ -4,7 +4,11 @@ import type { Identification } from './identify/types.ts';
 import { marketRows } from './search/rows.ts';
 import type { MarketSearch } from './search/types.ts';
 
-export type Appraiser = (item: Identification, opinionUsd: number | null, signal: AbortSignal) => Promise<Appraisal>;
+export type Appraiser = (
+  item: Identification,
+  opinionUsd: number | null,
+  signal: AbortSignal,
+) => Promise<Appraisal>;
 
 /** The stages after identification, shared by scans and re-prices: search, estimate, verdict. */
 export function createAppraiser(market: MarketSearch, estimate: Estimator): Appraiser {

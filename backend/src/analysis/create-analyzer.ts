@@ -27,14 +27,16 @@ export function createAnalyzer(
   let pool: EnginePool | undefined;
   let running: { pool: EnginePool; imageModel: string | null } | undefined;
 
-  const ready = installImageModel({ ...settings, report, signal: closing.signal }).then(async (encoderFile) => {
-    if (closing.signal.aborted) return;
-    pool = new EnginePool(encoderFile);
-    await pool.started().catch(() => {
-      if (!closing.signal.aborted) throw new SetupError('The engine process could not start');
-    });
-    running = { pool, imageModel: encoderFile && IMAGE_MODEL_NAME };
-  });
+  const ready = installImageModel({ ...settings, report, signal: closing.signal }).then(
+    async (encoderFile) => {
+      if (closing.signal.aborted) return;
+      pool = new EnginePool(encoderFile);
+      await pool.started().catch(() => {
+        if (!closing.signal.aborted) throw new SetupError('The engine process could not start');
+      });
+      running = { pool, imageModel: encoderFile && IMAGE_MODEL_NAME };
+    },
+  );
 
   const catalog = loadCatalog();
   const observe = createObserver(catalog);
@@ -46,7 +48,8 @@ export function createAnalyzer(
 
     async analyze({ photos, category }, signal) {
       for (const slot of PHOTO_SLOTS) if (photos[slot]) await checkPhoto(photos[slot], slot);
-      if (!running) throw new ApiError('busy', 'The scanner is starting. Try again in a moment.', STARTING_RETRY_SECONDS);
+      if (!running)
+        throw new ApiError('busy', 'The scanner is starting. Try again in a moment.', STARTING_RETRY_SECONDS);
 
       const seen = observe(await running.pool.read(photos, signal), category);
       const builtIn = identify(seen, new Date().getFullYear());
@@ -59,7 +62,11 @@ export function createAnalyzer(
     },
 
     reprice(correction, previous, signal) {
-      return appraise(identifyCorrected(correction, previous, catalog, new Date().getFullYear()), null, signal);
+      return appraise(
+        identifyCorrected(correction, previous, catalog, new Date().getFullYear()),
+        null,
+        signal,
+      );
     },
 
     capabilities() {

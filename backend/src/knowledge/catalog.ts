@@ -19,6 +19,11 @@ export interface Catalog {
   subjects: PhraseIndex<Subject>;
 }
 
+/** A line's name with its brand, which some names already hold ("Sega Saturn"). */
+export function fullNameOf({ brand, name }: ProductLine): string {
+  return brand && !name.includes(brand) ? `${brand} ${name}` : name;
+}
+
 export function loadCatalog(): Catalog {
   return {
     types: new PhraseIndex(readTables('item-types', itemTypeSchema)),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Catalog } from './catalog.ts';
+import { fullNameOf, type Catalog } from './catalog.ts';
 import { cell, groupSchema, type Brand, type ItemType, type ProductLine, type Subject } from './schema.ts';
 import { readTables } from './table.ts';
 
@@ -29,14 +29,18 @@ export const promptFor = {
   oldType: ({ name }: ItemType): string => `a photo of a vintage ${name}`,
   newType: ({ name }: ItemType): string => `a photo of a modern ${name}`,
   brand: ({ name }: Brand): string => name,
-  line: ({ brand, name, type }: ProductLine): string => [brand, name, type].filter(Boolean).join(' '),
+  line: (line: ProductLine): string => `${fullNameOf(line)} ${line.type ?? ''}`.trim(),
   subject: ({ name }: Subject): string => name,
 };
 
 export function allPrompts({ types, brands, lines, subjects }: Catalog, looks: Look[]): string[] {
   return [
     ...looks.map((look) => look.prompt),
-    ...types.entries.flatMap((type) => [promptFor.type(type), promptFor.oldType(type), promptFor.newType(type)]),
+    ...types.entries.flatMap((type) => [
+      promptFor.type(type),
+      promptFor.oldType(type),
+      promptFor.newType(type),
+    ]),
     ...brands.entries.map(promptFor.brand),
     ...lines.entries.map(promptFor.line),
     ...subjects.entries.map(promptFor.subject),

@@ -23,11 +23,12 @@ export const MARKS = {
   materials: readTable('marks/materials.csv', markSchema),
 };
 
-/** Words that give away a shop's own sticker, and boilerplate that names no item. */
+/** Words that give away a shop's own sticker, boilerplate that names no item, and a seller's praise or hedging. */
 export const NOT_NAMES = new PhraseIndex(
-  readTable('marks/not-names.csv', z.object({ name: cell.name, kind: z.enum(['sticker', 'filler']) })).map(
-    (row) => ({ ...row, aliases: [] }),
-  ),
+  readTable(
+    'marks/not-names.csv',
+    z.object({ name: cell.name, kind: z.enum(['sticker', 'filler', 'opinion']) }),
+  ).map((row) => ({ ...row, aliases: [] })),
 );
 
 export function appliesTo({ groups }: { groups: Group[] }, group: Group | undefined): boolean {

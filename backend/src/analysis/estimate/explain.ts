@@ -1,4 +1,5 @@
 import { CONDITION_LABELS } from '@thrift/core';
+import { fullNameOf } from '../../knowledge/catalog.ts';
 import type { MarketReading } from './blend.ts';
 import type { Guide } from './guide.ts';
 import type { RecognizedItem } from './recognize.ts';
@@ -12,10 +13,7 @@ function counted(count: number, noun: string): string[] {
 }
 
 function guideSentence({ type, brand, line }: RecognizedItem, { terms }: Guide): string {
-  if (line && terms.line !== 0) {
-    const maker = line.brand && !line.name.includes(line.brand) ? `${line.brand} ` : '';
-    return `Price guide: typical resale for ${maker}${line.name}.`;
-  }
+  if (line && terms.line !== 0) return `Price guide: typical resale for ${fullNameOf(line)}.`;
   if (type && brand && terms.brand !== 0)
     return `Price guide: typical resale for ${brand.name} (${type.name}).`;
   if (type)

@@ -7,6 +7,7 @@ import { findKind, type Kind } from './kind.ts';
 import { readModelNumber } from './model-number.ts';
 import { nameItem } from './naming.ts';
 import type { Observation } from './observation.ts';
+import { readPlatform } from './product-line.ts';
 import { chooseSubject } from './subject.ts';
 import { findCondition, readMaterial, seeMotif, seeTrait } from './traits.ts';
 import type { Identification } from './types.ts';
@@ -39,20 +40,32 @@ export function identify(seen: Observation, thisYear: number): Identification {
 
   const subject = group ? chooseSubject(seen, group) : null;
   const model = readModelNumber(seen.prints, group);
+  const platform = group === 'video_games' || (group === 'consoles' && !line) ? readPlatform(seen) : null;
   const material = readMaterial(seen, group);
   const condition = findCondition(seen, group);
-  const known = [brand?.known ?? brand, line?.line, subject?.subject, type].flatMap((entry) =>
-    entry ? [entry.name, ...('aliases' in entry ? entry.aliases : [])] : [],
-  );
+  const sidemen =
+    subject?.subject.kind === 'musician'
+      ? seen.subjects.filter(({ entry, errors }) => errors === 0 && !entry.ordinary)
+      : [];
+  const known = [
+    brand?.known ?? brand,
+    subject?.subject,
+    platform,
+    type,
+    model && { name: model.code },
+    sidemen.map(({ entry }) => entry),
+  ].flatMap((entry) => entry ?? []);
   const headline = type && kind.scene === 'item' && !line ? readHeadline(seen, type, known) : null;
   const motif = type && kind.scene === 'item' && !line && !subject ? seeMotif(seen, type) : null;
 
-  const facts = [line?.line, brand?.known, type].flatMap((fact) => fact ?? []);
+  const facts = [line?.line, platform, brand?.known, type].flatMap((fact) => fact ?? []);
   const dated = dateItem(seen, type, facts, thisYear);
   const dating = describeYears(dated.years, thisYear);
   const coinYear = group === 'coins' ? readCoinYear(seen.prints, thisYear) : null;
   const looks = (['color', 'pattern', 'material'] as const).map((facet) =>
-    kind.scene === 'item' && !(facet === 'material' && material) ? seeTrait(seen.looks, seen.likeness.item, facet, group) : null,
+    kind.scene === 'item' && !(facet === 'material' && material)
+      ? seeTrait(seen.looks, seen.likeness.item, facet, group)
+      : null,
   );
 
   const names = nameItem(
@@ -60,7 +73,7 @@ export function identify(seen: Observation, thisYear: number): Identification {
       brand: group === 'coins' ? null : brand?.name,
       subject: subject?.subject.name,
       line: line?.line.name,
-      model: line ? null : model?.code,
+      model: platform?.name ?? (line ? null : model?.code),
       headline,
       motif,
       year: coinYear?.toString(),
@@ -69,7 +82,7 @@ export function identify(seen: Observation, thisYear: number): Identification {
       vintage: dating.isVintage && group !== 'coins' ? 'vintage' : null,
       type: kind.noun,
     },
-    isTitled(type),
+    isTitled(type) && group !== 'board_games' && group !== 'video_games',
   );
   // With no name to search by, the barcode finds the very product.
   const byBarcode = seen.barcode && (kind.scene === 'barcode' || !type) && !line && !(brand && model);
@@ -95,7 +108,9 @@ export function identify(seen: Observation, thisYear: number): Identification {
       kind.evidence,
       ...dated.evidence,
       condition?.evidence,
-    ].filter((sentence, index, all): sentence is string => Boolean(sentence) && all.indexOf(sentence) === index),
+    ].filter(
+      (sentence, index, all): sentence is string => Boolean(sentence) && all.indexOf(sentence) === index,
+    ),
     tips: suggestPhotos(kind, seen),
     doubtful:
       kind.sureness < SURE_OF_TYPE ||

@@ -11,7 +11,15 @@ import { rank, shareOf, type Ranked } from './ranking.ts';
 export type TypeRanking = Ranked<ItemType>[];
 
 /** Each vote is in log-odds, added to the image model's. */
-const VOTES = { category: 6, clueGroup: 2, clueType: 2, named: 2.5, prominence: 2, lineType: 3, lineGroup: 2 };
+const VOTES = {
+  category: 6,
+  clueGroup: 2,
+  clueType: 2,
+  named: 2.5,
+  prominence: 2,
+  lineType: 1.5,
+  lineGroup: 1,
+};
 /** Without an image model every type starts here, and only votes can lift one. */
 const UNSEEN = -12;
 const SPECIFIC_ENOUGH = 0.45;
@@ -47,7 +55,9 @@ function votesInPrint(seen: Observation): Map<ItemType | Group, number> {
     vote(catalog.types.get(type ?? ''), VOTES.clueType);
   }
   if (/^97[89]\d{10}$/.test(seen.barcode ?? '')) vote(catalog.types.get('book'), 2 * VOTES.category);
-  const named = prints.flatMap((print) => catalog.types.findIn(print.words).map((match) => ({ ...match, print })));
+  const named = prints.flatMap((print) =>
+    catalog.types.findIn(print.words).map((match) => ({ ...match, print })),
+  );
   for (const { entry, key, print } of named) {
     const repeats = Math.min(2, named.filter((other) => other.entry === entry).length - 1);
     const weight = VOTES.named + VOTES.prominence * print.prominence + repeats;
@@ -104,7 +114,8 @@ export function chooseType(ranking: TypeRanking, { catalog }: Observation): Type
   )[0]!.entry;
 
   const general = catalog.types.get(headNoun(top));
-  const backsOff = general?.name === headNoun(top) && general.group === top.group && share < SPECIFIC_ENOUGH * kinShare(top);
+  const backsOff =
+    general?.name === headNoun(top) && general.group === top.group && share < SPECIFIC_ENOUGH * kinShare(top);
   return {
     type: backsOff ? general : top,
     sureness: shareOf(ranking, ({ group }) => group === top.group),

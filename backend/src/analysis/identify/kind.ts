@@ -8,6 +8,7 @@ import { chooseType, rankTypes, rerank, scoreByLook } from './item-type.ts';
 import type { Observation } from './observation.ts';
 import { findMarks } from './prints.ts';
 import { chooseLine, type LineChoice } from './product-line.ts';
+import { rank } from './ranking.ts';
 import { judgeScene, type Scene } from './scene.ts';
 import { readUnlistedBrand } from './unlisted-brand.ts';
 
@@ -46,18 +47,27 @@ export function findKind(seen: Observation, thisYear: number): Kind | null {
 
   const types = rankTypes(seen, byLook);
   const listed = chooseBrand(seen, types);
-  const line = chooseLine(seen, types, listed, showsItem ? bestTypeScore : Infinity);
+  const line = chooseLine(
+    seen,
+    rank([...byLook.keys()], (type) => byLook.get(type)!),
+    listed,
+    showsItem ? bestTypeScore : Infinity,
+  );
   const implied = line && (!listed || listed.isGuess) ? brandOfLine(line, seen) : null;
-  const brand = implied ?? listed ?? readUnlistedBrand(seen, showsItem ? types[0]!.entry : null);
+  // Beside a barcode, the largest words are as likely a product's name as its maker's.
+  const brand =
+    implied ??
+    listed ??
+    (scene === 'barcode' ? null : readUnlistedBrand(seen, showsItem ? types[0]!.entry : null));
 
   const year = readCoinYear(seen.prints, thisYear);
   const isOutOfYears = ({ group, firstYear, lastYear }: ItemType): boolean =>
     group === 'coins' && year !== null && (year < (firstYear ?? year) || year > (lastYear ?? year));
   const ranking = rerank(
     types,
-    (type) => (brand?.known?.makes.has(type.group) ? BRAND_VOTE : 0) + (isOutOfYears(type) ? WRONG_YEAR_VOTE : 0),
+    (type) =>
+      (brand?.known?.makes.has(type.group) ? BRAND_VOTE : 0) + (isOutOfYears(type) ? WRONG_YEAR_VOTE : 0),
   );
-  if (process.env.DBG) console.log('   types', scene, bestTypeScore.toFixed(1), ranking.slice(0, 4).map((r) => `${r.entry.name}:${r.share.toFixed(2)}`).join(' '));
   const choice = chooseType(ranking, seen);
   const lineType = line && typeOfLine(line.line, seen.catalog);
   const isNamed = ranking[0]!.share > NAMED_BY_TEXT && ranking[0]!.score > ranking[1]!.score;
@@ -70,13 +80,26 @@ export function findKind(seen: Observation, thisYear: number): Kind | null {
   }
 
   const clues = findMarks(MARKS.clues, seen.prints);
-  const isChosen = seen.chosenCategory !== 'other' && !seen.likeness.item;
+  const isChosen = seen.chosenCategory !== 'other' && scene === 'item';
   const isLabel = scene === 'clothing label' && seen.prints.length > 0;
-  if (!(brand && !(brand.isGuess && scene === 'nothing')) && !seen.barcode && clues.length === 0 && !isChosen && !isLabel) return null;
+  if (
+    !(brand && !(brand.isGuess && scene === 'nothing')) &&
+    !seen.barcode &&
+    clues.length === 0 &&
+    !isChosen &&
+    !isLabel
+  )
+    return null;
 
   const group = clues[0]?.groups[0] ?? [...(brand?.known?.makes.keys() ?? [])][0];
   const detected = isLabel ? 'modern_clothing' : group ? plainTypeOf(group, seen.catalog).category : 'other';
   const category = seen.chosenCategory === 'other' ? detected : seen.chosenCategory;
-  const noun = category.endsWith('clothing') ? 'clothing' : brand ? '' : category === 'other' ? 'item' : CATEGORY_LABELS[category].toLowerCase();
+  const noun = category.endsWith('clothing')
+    ? 'clothing'
+    : brand
+      ? ''
+      : category === 'other'
+        ? 'item'
+        : CATEGORY_LABELS[category].toLowerCase();
   return { scene, type: null, noun, category, sureness: 0, brand, line, evidence: null };
 }

@@ -72,7 +72,12 @@ export function toRuns(prints: Print[]): Run[] {
         const run = words.slice(start, start + extra + 1).map(({ word }) => word);
         const around = words.filter(({ place }) => place <= last.place).map(({ word }) => word);
         const text = run.join('');
-        return { text, print, coverage: text.length / around.join('').length, isPlain: run.every(isPlainWord) };
+        return {
+          text,
+          print,
+          coverage: text.length / around.join('').length,
+          isPlain: run.every(isPlainWord),
+        };
       }),
     );
   });
@@ -102,7 +107,9 @@ export class NameFinder<Entry extends Named> {
     return runs.flatMap((run) =>
       this.keysIn(run).flatMap(({ key, errors }) => {
         const coverage = run.coverage * Math.min(1, key.length / run.text.length);
-        return this.index.byKey.get(key)!.map((entry) => ({ entry, key, errors, print: run.print, coverage }));
+        return this.index.byKey
+          .get(key)!
+          .map((entry) => ({ entry, key, errors, print: run.print, coverage }));
       }),
     );
   }

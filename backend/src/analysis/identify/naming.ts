@@ -6,6 +6,7 @@ export interface NameParts {
   brand?: string | null;
   subject?: string | null;
   line?: string | null;
+  /** A model number, or the console that a game is for. */
   model?: string | null;
   headline?: string | null;
   /** What it depicts or is set with, judged by eye. */
@@ -28,19 +29,19 @@ export interface Names {
 type Part = string | null | undefined;
 
 const USUAL_WORDS = { least: 3, most: 6 };
-const MAX_WORDS = 8;
+export const MAX_QUERY_WORDS = 8;
 
-/** Joins the parts, without a word that a later part says again. */
+/** Joins the parts without saying anything twice: "Sega" and "Sega Saturn", or "Charles Mingus" and "Mingus Ah Um". */
 function join(parts: Part[]): string {
-  const groups = parts.flatMap((part) => (part ? [part.split(' ')] : []));
-  return groups
-    .flatMap((words, index) => {
-      const others = new Set(groups.slice(index + 1).flat().map(toKey));
-      const earlier = groups.slice(0, index).map((group) => toKey(group.join('')));
-      const isRepeat = words.every((word) => others.has(toKey(word)));
-      return isRepeat ? [] : words.filter((word) => !earlier.includes(toKey(word)) || others.has(toKey(word)));
-    })
-    .join(' ');
+  const phrases = parts.flatMap((part) => (part ? [part.split(' ')] : []));
+  const holds = (outer: string[], inner: string[]): boolean =>
+    inner.every((word) => outer.map(toKey).includes(toKey(word)));
+  const said: string[] = [];
+  for (const [index, words] of phrases.entries()) {
+    if (holds(said, words) || phrases.slice(index + 1).some((later) => holds(later, words))) continue;
+    said.push(...(holds(said.slice(-1), words.slice(0, 1)) ? words.slice(1) : words));
+  }
+  return said.join(' ');
 }
 
 function countWords(text: string): number {
@@ -49,14 +50,26 @@ function countWords(text: string): number {
 
 /** Every word must match on eBay, so a query takes the telling parts first and stops early. */
 function toQuery(parts: NameParts, wanted: (keyof NameParts)[]): string {
-  const order: (keyof NameParts)[] = ['vintage', 'year', 'brand', 'subject', 'line', 'model', 'headline', 'material', 'looks', 'motif', 'type'];
+  const order: (keyof NameParts)[] = [
+    'vintage',
+    'year',
+    'brand',
+    'subject',
+    'line',
+    'headline',
+    'model',
+    'material',
+    'looks',
+    'motif',
+    'type',
+  ];
   const build = (keys: (keyof NameParts)[]): string =>
     join(order.filter((key) => keys.includes(key)).flatMap((key) => parts[key]));
   const taken: (keyof NameParts)[] = [];
   for (const key of wanted) {
     const isPadding = key === 'looks' || key === 'vintage';
     if (isPadding && countWords(build(taken)) >= USUAL_WORDS.least) continue;
-    const limit = key === 'headline' || key === 'type' ? MAX_WORDS : USUAL_WORDS.most;
+    const limit = key === 'headline' || key === 'type' ? MAX_QUERY_WORDS : USUAL_WORDS.most;
     if (countWords(build([...taken, key])) <= limit || build(taken) === '') taken.push(key);
   }
   return toSearchQuery(build(taken));
@@ -68,14 +81,29 @@ export function nameItem(parts: NameParts, isTitled: boolean): Names {
   const hasOwnName = isTitled && Boolean(subject ?? line ?? headline);
   const title = hasOwnName
     ? join([subject, line, headline, type])
-    : join([vintage, year, brand, subject, line, model, headline, ...looks, material, motif, type]);
+    : join([vintage, year, brand, subject, line, headline, model, ...looks, material, motif, type]);
   const searchQuery = toQuery(
     { ...parts, looks: looks.filter(Boolean).slice(-1) },
     hasOwnName
       ? ['subject', 'line', 'headline', 'type']
-      : ['brand', 'line', 'subject', 'year', 'type', 'model', 'headline', 'material', 'motif', 'vintage', 'looks'],
+      : [
+          'line',
+          'brand',
+          'subject',
+          'year',
+          'type',
+          'model',
+          'headline',
+          'material',
+          'motif',
+          'vintage',
+          'looks',
+        ],
   );
-  const broader = toQuery(parts, [hasOwnName ? (subject ? 'subject' : 'headline') : brand ? 'brand' : 'subject', 'type']);
+  const broader = toQuery(parts, [
+    hasOwnName ? (subject ? 'subject' : 'headline') : brand ? 'brand' : 'subject',
+    'type',
+  ]);
   return {
     title: brand && title.startsWith(brand) ? title : title.charAt(0).toUpperCase() + title.slice(1),
     searchQuery,

@@ -21,11 +21,15 @@ export interface Observation {
   brands: Sighting<Brand>[];
   lines: Sighting<ProductLine>[];
   subjects: Sighting<Subject>[];
+  /** Of the item photo. */
+  sharpness: number;
   /** Empty when there is no image model. */
   likeness: Partial<Record<PhotoSlot, Likeness>>;
 }
 
-export function createObserver(catalog: Catalog): (reading: Reading, chosenCategory: Category) => Observation {
+export function createObserver(
+  catalog: Catalog,
+): (reading: Reading, chosenCategory: Category) => Observation {
   const looks = loadLooks();
   const labels = new Labels();
   const brands = new NameFinder(catalog.brands);
@@ -44,6 +48,7 @@ export function createObserver(catalog: Catalog): (reading: Reading, chosenCateg
       prints,
       stickers: all.filter(({ onSticker }) => onSticker),
       runs,
+      sharpness: photos[0]!.sharpness,
       brands: brands.find(runs),
       lines: lines.find(runs),
       subjects: subjects.find(runs),

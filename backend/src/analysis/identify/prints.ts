@@ -30,9 +30,10 @@ function givesAwaySticker({ text }: TextLine): boolean {
 /** Lines stacked closely in similar print. A maker's hang tag sets its name far larger than its price. */
 function sharesSticker(line: TextLine, giveaway: TextLine): boolean {
   const [a, b] = [line.box, giveaway.box];
+  const reach = PRICE.test(giveaway.text) ? 2.5 : 4;
   return (
     a.height < 1.5 * b.height &&
-    Math.abs(a.y - b.y) < 2.5 * Math.max(a.height, b.height) &&
+    Math.abs(a.y - b.y) < reach * Math.max(a.height, b.height) &&
     Math.abs(a.x - b.x) < Math.max(a.width, b.width)
   );
 }
@@ -53,7 +54,8 @@ export function toPrints({ slot, lines }: PhotoReading): Print[] {
     ...print,
     prominence: Math.min(1, print.box.height / tallest),
     isSmallPrint:
-      wordy.filter(({ box }) => Math.abs(Math.log(box.height / print.box.height)) < SAME_SIZE).length >= BLOCK_LINES,
+      wordy.filter(({ box }) => Math.abs(Math.log(box.height / print.box.height)) < SAME_SIZE).length >=
+      BLOCK_LINES,
   }));
 }
 

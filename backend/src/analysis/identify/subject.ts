@@ -13,11 +13,12 @@ export interface SubjectChoice {
 }
 
 const ACCEPT_AT = 3.5;
-const BY_LOOK = { share: 0.9, score: Number(process.env.SL ?? -3) };
+const BY_LOOK = { share: 0.9, score: -3 };
 
 function canFeature(group: Group, { kind }: Subject): boolean {
   if (kind === 'author') return group === 'books';
-  if (kind === 'musician') return ['records', 'tapes_cds', 'tops', 'knitwear', 'hats', 'art', 'memorabilia'].includes(group);
+  if (kind === 'musician')
+    return ['records', 'tapes_cds', 'tops', 'knitwear', 'hats', 'art', 'memorabilia'].includes(group);
   return group !== 'records' && !['coins', 'gear'].includes(GROUPS[group].family);
 }
 
@@ -35,12 +36,17 @@ function weigh({ entry, key, errors, print, coverage }: Sighting<Subject>, lookS
 /** The artist, author, character or team that the item is by or about. */
 export function chooseSubject(seen: Observation, group: Group): SubjectChoice | null {
   const { item } = seen.likeness;
-  const byLook = item ? rank(seen.catalog.subjects.entries, (subject) => item(promptFor.subject(subject))).slice(0, 3) : [];
+  const byLook = item
+    ? rank(seen.catalog.subjects.entries, (subject) => item(promptFor.subject(subject))).slice(0, 3)
+    : [];
   const [read] = rank(
     seen.subjects.filter(({ entry }) => canFeature(group, entry)),
-    (sighting) => weigh(sighting, shareOf(byLook, (entry) => entry === sighting.entry)),
+    (sighting) =>
+      weigh(
+        sighting,
+        shareOf(byLook, (entry) => entry === sighting.entry),
+      ),
   );
-  if (process.env.DBG) console.log('   subj', read?.entry.entry.name, read?.score.toFixed(1), ' look', byLook.slice(0,1).map((r) => `${r.entry.name}:${r.score.toFixed(1)}/${r.share.toFixed(2)}`).join());
   if (read && read.score >= ACCEPT_AT) {
     const { entry, print } = read.entry;
     return { subject: entry, isGuess: false, evidence: reads(print, entry.name) };

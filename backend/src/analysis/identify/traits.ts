@@ -8,7 +8,7 @@ import { findMarks } from './prints.ts';
 import { rank } from './ranking.ts';
 
 const SURE_SHARE = { color: 0.8, pattern: 0.85, material: 0.9, wear: 0.97, decade: 0.6 };
-const MOTIF = { share: 0.7, lead: -1 };
+const MOTIF = { share: 0.7, lead: -2 };
 
 /** The value of a facet, where the image model is sure of it. */
 export function seeTrait(
@@ -28,14 +28,18 @@ export function seeMotif({ looks, likeness: { item } }: Observation, type: ItemT
   if (!item) return null;
   const motifs = looks.filter((look) => look.facet === 'motif' && appliesTo(look, type.group));
   const [first] = rank(motifs, ({ prompt }) => item(prompt));
-  if (process.env.DBG && first) console.log('   motif', first.entry.value, first.share.toFixed(2), (first.score - item(promptFor.type(type))).toFixed(1));
-  const isSure = first && first.share >= MOTIF.share && first.score >= item(promptFor.type(type)) + MOTIF.lead;
+  const isSure =
+    first && first.share >= MOTIF.share && first.score >= item(promptFor.type(type)) + MOTIF.lead;
   return isSure ? first.entry.value : null;
 }
 
 /** A fibre or hallmark that is stated on the item. */
 export function readMaterial({ prints }: Observation, group: Group | undefined): string | null {
-  return findMarks(MARKS.materials, prints).find((mark) => group === undefined ? mark.groups.includes('tops') : appliesTo(mark, group))?.name ?? null;
+  return (
+    findMarks(MARKS.materials, prints).find((mark) =>
+      group === undefined ? mark.groups.includes('tops') : appliesTo(mark, group),
+    )?.name ?? null
+  );
 }
 
 export interface ConditionFinding {
@@ -44,7 +48,9 @@ export interface ConditionFinding {
 }
 
 export function findCondition(seen: Observation, group: Group | undefined): ConditionFinding | null {
-  const mark = findMarks(MARKS.conditions, [...seen.prints, ...seen.stickers]).find((found) => appliesTo(found, group));
+  const mark = findMarks(MARKS.conditions, [...seen.prints, ...seen.stickers]).find((found) =>
+    appliesTo(found, group),
+  );
   if (mark) return { condition: mark.condition, evidence: mark.name };
   const { item, detail } = seen.likeness;
   const isDamaged = [item, detail].some((likeness) => seeTrait(seen.looks, likeness, 'wear', group));

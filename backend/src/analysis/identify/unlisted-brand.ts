@@ -7,14 +7,14 @@ import type { Observation } from './observation.ts';
 import { findMarks, type Print } from './prints.ts';
 import { fillerShare, reads, titleCase } from './wording.ts';
 
-const NAME_SHAPE = /^\p{L}[\p{L}'&.-]*(?: [\p{L}'&.-]+){0,2}$/u;
+const NAME_SHAPE = /^\p{L}[\p{L}'&.]*(?:[ -][\p{L}'&.]+){0,2}$/u;
 /** Everyday words are a name only where they stand this much taller than the label's other print. */
 const STANDS_OUT = 1.3;
 
 function couldBeName(print: Print, { catalog, subjects, lines }: Observation): boolean {
   return (
     print.prominence > 0.75 &&
-    print.confidence > 0.9 &&
+    print.confidence > 0.85 &&
     print.text.length >= 4 &&
     NAME_SHAPE.test(print.text) &&
     /[aeiouy]/.test(print.words.join('')) &&
@@ -31,7 +31,9 @@ function isCoined({ words }: Print): boolean {
 
 function standsOut(print: Print, { prints }: Observation): boolean {
   const others = prints.filter((other) => other.slot === print.slot && other.prominence < 0.75);
-  const rivals = prints.filter((other) => other.slot === print.slot && other.box.height * STANDS_OUT > print.box.height);
+  const rivals = prints.filter(
+    (other) => other.slot === print.slot && other.box.height * STANDS_OUT > print.box.height,
+  );
   return rivals.length <= 2 && (others.length > 0 || print.slot === 'tag');
 }
 
@@ -40,14 +42,28 @@ function standsOut(print: Print, { prints }: Observation): boolean {
  * is a single coined word on a machine. `type` is null where the item photo is itself of a label.
  */
 export function readUnlistedBrand(seen: Observation, type: ItemType | null): BrandChoice | null {
-  const isMachine = type !== null && (['tech', 'gear'].includes(GROUPS[type.group].family) || type.group === 'board_games');
+  const isMachine =
+    type !== null && (['tech', 'gear'].includes(GROUPS[type.group].family) || type.group === 'board_games');
   const print = seen.prints.find((candidate) => {
     if (!couldBeName(candidate, seen)) return false;
     const isOnLabel = candidate.slot === 'tag' || (candidate.slot === 'item' && type === null);
-    if (isOnLabel) return standsOut(candidate, seen) || (isCoined(candidate) && !candidate.isSmallPrint);
+    const headsLabel = seen.prints.find(({ slot }) => slot === candidate.slot) === candidate;
+    if (isOnLabel)
+      return (
+        standsOut(candidate, seen) ||
+        (headsLabel && isCoined(candidate)) ||
+        (isCoined(candidate) && !candidate.isSmallPrint)
+      );
     return isMachine && candidate.words.length === 1 && isCoined(candidate) && candidate.confidence > 0.96;
   });
   if (!print) return null;
-  const name = titleCase(print.text);
+  // A name is often stacked over two lines of one size.
+  const next = seen.prints[seen.prints.indexOf(print) + 1];
+  const goesOn =
+    next?.slot === print.slot &&
+    print.words.length + next.words.length <= 3 &&
+    next.box.y - print.box.y < 1.5 * print.box.height &&
+    couldBeName(next, seen);
+  const name = titleCase(goesOn ? `${print.text} ${next.text}` : print.text);
   return { name, known: null, isGuess: true, evidence: `${reads(print, name)}, taken to be the brand` };
 }

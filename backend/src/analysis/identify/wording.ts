@@ -15,5 +15,7 @@ export function reads({ slot }: Print, name: string): string {
 /** The share of a line's words that are boilerplate, such as "Made in" or "Stereo". */
 export function fillerShare({ words }: Print): number {
   const matches = NOT_NAMES.findIn(words);
-  return words.filter((_, at) => matches.some(({ start, end }) => start <= at && at < end)).length / words.length;
+  return (
+    words.filter((_, at) => matches.some(({ start, end }) => start <= at && at < end)).length / words.length
+  );
 }

@@ -1,3 +1,4 @@
+import { addAbortListener } from 'node:events';
 import { availableParallelism } from 'node:os';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from '../../api-error.ts';
@@ -12,6 +13,10 @@ const MAX_PROCESSES = 4;
 const WAITING_PER_PROCESS = 24;
 const BUSY_RETRY_SECONDS = 5;
 
+export function threadsPerProcess(cores: number): number {
+  return Math.min(cores, THREADS_PER_PROCESS);
+}
+
 /** Engine processes behind a bounded queue. One that died or was killed is replaced. */
 export class EnginePool {
   private readonly settings: ReaderSettings;
@@ -22,7 +27,7 @@ export class EnginePool {
 
   constructor(encoderFile: string | null, cores: number = availableParallelism()) {
     const size = Math.max(1, Math.min(MAX_PROCESSES, Math.floor(cores / THREADS_PER_PROCESS)));
-    this.settings = { encoderFile, threads: Math.min(cores, THREADS_PER_PROCESS) };
+    this.settings = { encoderFile, threads: threadsPerProcess(cores) };
     this.processes = Array.from({ length: size }, () => new EngineProcess(this.settings));
     this.freeSeats = [...this.processes.keys()];
     this.limit = pLimit(size);
@@ -38,8 +43,11 @@ export class EnginePool {
       throw new ApiError('busy', 'The scanner is busy. Try again in a moment.', BUSY_RETRY_SECONDS);
     }
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(signal.reason), { once: true });
-      this.limit(() => this.readOnFreeSeat(photos, signal)).then(resolve, reject);
+      // A scan that is still queued is answered at once, not when its turn comes.
+      const listening = addAbortListener(signal, () => reject(signal.reason));
+      this.limit(() => this.readOnFreeSeat(photos, signal))
+        .then(resolve, reject)
+        .finally(() => listening[Symbol.dispose]());
     });
   }
 

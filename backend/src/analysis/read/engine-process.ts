@@ -16,12 +16,16 @@ export class EngineProcess {
   private readonly death = new AbortController();
 
   constructor({ threads, encoderFile }: ReaderSettings) {
-    this.child = fork(path.join(BUNDLE_DIR, 'worker.js'), [String(threads), ...(encoderFile ? [encoderFile] : [])], {
-      execArgv: [],
-      serialization: 'advanced',
-      // With an arena per thread, glibc holds on to memory that the image library has freed.
-      env: { ...process.env, MALLOC_ARENA_MAX: '2' },
-    });
+    this.child = fork(
+      path.join(BUNDLE_DIR, 'worker.js'),
+      [String(threads), ...(encoderFile ? [encoderFile] : [])],
+      {
+        execArgv: [],
+        serialization: 'advanced',
+        // With an arena per thread, glibc holds on to memory that the image library has freed.
+        env: { ...process.env, MALLOC_ARENA_MAX: '2' },
+      },
+    );
     this.exited = new Promise((resolve) => this.child.once('exit', resolve).on('error', resolve)).then(() =>
       this.kill(),
     );
@@ -40,7 +44,9 @@ export class EngineProcess {
     const kill = (): void => this.kill();
     signal.addEventListener('abort', kill);
     this.child.send(photos);
-    const reply = await this.nextMessage<WorkerReply>().finally(() => signal.removeEventListener('abort', kill));
+    const reply = await this.nextMessage<WorkerReply>().finally(() =>
+      signal.removeEventListener('abort', kill),
+    );
     if ('refusal' in reply) throw new ApiError(reply.refusal.code, reply.refusal.message);
     return reply.reading;
   }

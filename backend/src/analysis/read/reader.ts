@@ -2,10 +2,11 @@ import { PHOTO_SLOTS } from '@thrift/core';
 import type { ScanPhotos } from '../types.ts';
 import { loadBarcodeReader, readBarcode } from './barcode/barcode.ts';
 import { findPrintedBarcode } from './barcode/digits.ts';
-import { embedPhoto } from './image-model/encoder.ts';
+import { embedThumbnail, toThumbnail } from './image-model/encoder.ts';
 import { Ocr } from './ocr/ocr.ts';
 import { decodePhoto } from './photo.ts';
 import { Runtime, type Network } from './runtime.ts';
+import { measureSharpness } from './sharpness.ts';
 import type { PhotoReading, Reading } from './types.ts';
 
 export interface ReaderSettings {
@@ -42,13 +43,14 @@ export class Reader {
     const photos: PhotoReading[] = [];
     let barcode: string | null = null;
     for (const { slot, pixels } of decoded) {
-      const embedding = this.encoder && (await embedPhoto(this.encoder, pixels));
+      const thumbnail = await toThumbnail(pixels);
+      const embedding = this.encoder && (await embedThumbnail(this.encoder, thumbnail));
       const lines = await this.ocr.read(pixels);
       barcode ??= await readBarcode(
         pixels,
         lines.some(({ text }) => BARCODE_DIGITS.test(text)),
       );
-      photos.push({ slot, lines, embedding });
+      photos.push({ slot, lines, embedding, sharpness: measureSharpness(thumbnail) });
     }
     barcode ??= findPrintedBarcode(photos.flatMap(({ lines }) => lines.map(({ text }) => text)));
     return { photos, barcode, inferenceMs: this.runtime.inferenceMs };

@@ -34,7 +34,9 @@ export class Runtime {
     });
     return async (values, dims) => {
       const started = performance.now();
-      const outputs = await session.run({ [session.inputNames[0]!]: new this.ort.Tensor('float32', values, dims) });
+      const outputs = await session.run({
+        [session.inputNames[0]!]: new this.ort.Tensor('float32', values, dims),
+      });
       this.inferenceMs += performance.now() - started;
       const output = outputs[session.outputNames[0]!]!;
       return { values: output.data as Float32Array, dims: output.dims };

@@ -32,6 +32,7 @@ export interface PhotoReading {
   lines: TextLine[];
   /** Unit length; null when there is no image model. */
   embedding: Float32Array | null;
+  sharpness: number;
 }
 
 /** All that the engine saw, before any of it is interpreted. */

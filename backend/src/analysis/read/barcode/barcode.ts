@@ -40,7 +40,8 @@ export async function readBarcode(photo: Pixels, likely: boolean): Promise<strin
   if (!slanted && !likely) return null;
 
   let image = fromPixels(photo);
-  if (likely && Math.max(photo.width, photo.height) <= SMALL_PHOTO_EDGE) image = image.resize(2 * photo.width);
+  if (likely && Math.max(photo.width, photo.height) <= SMALL_PHOTO_EDGE)
+    image = image.resize(2 * photo.width);
   if (slanted) image = image.rotate(-angle, { background: 'white' });
   return scan(likely ? image.sharpen({ sigma: 2, m1: 2, m2: 3 }) : image);
 }

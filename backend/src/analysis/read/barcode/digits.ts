@@ -1,5 +1,8 @@
 function hasCheckDigit(digits: string): boolean {
-  return [...digits].reverse().reduce((sum, digit, place) => sum + Number(digit) * (place % 2 ? 3 : 1), 0) % 10 === 0;
+  return (
+    [...digits].reverse().reduce((sum, digit, place) => sum + Number(digit) * (place % 2 ? 3 : 1), 0) % 10 ===
+    0
+  );
 }
 
 /** US listings quote the 12-digit UPC, which readers return padded to an EAN-13. */

@@ -46,7 +46,10 @@ function megabytes(bytes: number): number {
 }
 
 /** Fetches a file into the model folder, unless it is there already, and returns its path. */
-export async function download({ path: hubPath, bytes, sha256 }: HubFile, store: ModelStore): Promise<string> {
+export async function download(
+  { path: hubPath, bytes, sha256 }: HubFile,
+  store: ModelStore,
+): Promise<string> {
   const file = path.join(store.modelDir, `${sha256}.bin`);
   if (await hasChecksum(file, sha256)) return file;
 
@@ -58,7 +61,10 @@ export async function download({ path: hubPath, bytes, sha256 }: HubFile, store:
       timeout: SILENCE_LIMIT_MS,
       signal: store.signal,
     });
-    const stalled = setTimeout(() => response.data.destroy(new Error('the download stalled')), SILENCE_LIMIT_MS);
+    const stalled = setTimeout(
+      () => response.data.destroy(new Error('the download stalled')),
+      SILENCE_LIMIT_MS,
+    );
     let received = 0;
     const saving = pipeline(response.data, createWriteStream(draft));
     response.data.on('data', ({ length }: Buffer) => {

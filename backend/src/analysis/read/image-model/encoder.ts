@@ -7,14 +7,17 @@ const PATCH = 16;
 const PATCHES_PER_ROW = SIDE / PATCH;
 const PATCH_VALUES = 3 * PATCH * PATCH;
 
-export function toUnitLength(vector: Float32Array): Float32Array {
+function toUnitLength(vector: Float32Array): Float32Array {
   const length = Math.hypot(...vector);
   return vector.map((value) => value / length);
 }
 
 /** The whole photo is squeezed into the square, as in the model's training. */
-export async function embedPhoto(encoder: Network, photo: Pixels): Promise<Float32Array> {
-  const { data } = await toPixels(fromPixels(photo).resize(SIDE, SIDE, { fit: 'fill', kernel: 'cubic' }));
+export function toThumbnail(photo: Pixels): Promise<Pixels> {
+  return toPixels(fromPixels(photo).resize(SIDE, SIDE, { fit: 'fill', kernel: 'cubic' }));
+}
+
+export async function embedThumbnail(encoder: Network, { data }: Pixels): Promise<Float32Array> {
   const patches = new Float32Array(data.length);
   for (let y = 0; y < SIDE; y++) {
     for (let x = 0; x < SIDE; x++) {

@@ -34,7 +34,9 @@ export class SiglipGraph {
     for (let index = 0; index < LAYERS; index++) {
       const layer = `${model}.encoder.layers.${index}`;
       const normed = this.norm(tokens, `${layer}.layer_norm1`);
-      const attended = this.attend(['q', 'k', 'v'].map((part) => this.linear(normed, `${layer}.self_attn.${part}_proj`)));
+      const attended = this.attend(
+        ['q', 'k', 'v'].map((part) => this.linear(normed, `${layer}.self_attn.${part}_proj`)),
+      );
       tokens = this.graph.op('Add', [tokens, this.linear(attended, `${layer}.self_attn.out_proj`)]);
       tokens = this.feedForward(tokens, `${layer}.layer_norm2`, `${layer}.mlp`, this.precision);
     }
@@ -66,7 +68,13 @@ export class SiglipGraph {
   }
 
   private linear(input: string, name: string, precision = this.precision): string {
-    return dense(this.graph, input, this.read(`${name}.weight`).values, this.read(`${name}.bias`).values, precision);
+    return dense(
+      this.graph,
+      input,
+      this.read(`${name}.weight`).values,
+      this.read(`${name}.bias`).values,
+      precision,
+    );
   }
 
   private norm(input: string, name: string): string {

@@ -7,7 +7,7 @@ export interface DecodedText {
 
 const BLANK = 0;
 /** The network was trained mostly on Chinese and under-rates spaces, so a faint one counts. */
-const SPACE_SCORE = Number(process.env.SP ?? 0.03);
+const SPACE_SCORE = 0.03;
 const LATIN = /^[ -~À-ÿ©®°£€]$/;
 
 /** Reads the recogniser's scores as Latin text. Leaving the other scripts out keeps them from standing in for letters. */

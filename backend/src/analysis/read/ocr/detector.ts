@@ -4,8 +4,8 @@ import type { Pixels, TextBox } from '../types.ts';
 import { findTextBoxes } from './text-boxes.ts';
 
 /** Lines are found on a copy of about this many pixels, then read from the full photo. */
-const DETECTION_AREA = Number(process.env.DET ?? 800) ** 2;
-const MAX_ENLARGEMENT = Number(process.env.ENL ?? 1.5);
+const DETECTION_AREA = 800 ** 2;
+const MAX_ENLARGEMENT = 1.5;
 const SIZE_STEP = 32;
 const MEAN = [0.485, 0.456, 0.406];
 const DEVIATION = [0.229, 0.224, 0.225];

@@ -2,10 +2,13 @@ import type { Pixels, TextBox } from '../types.ts';
 
 export const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 1280;
-const MAX_CONTRAST_GAIN = Number(process.env.GAIN ?? 3);
+const MAX_CONTRAST_GAIN = 3;
 
 export function stripWidth(box: TextBox): number {
-  return Math.min(MAX_STRIP_WIDTH, Math.max(STRIP_HEIGHT, Math.round((STRIP_HEIGHT * box.width) / box.height)));
+  return Math.min(
+    MAX_STRIP_WIDTH,
+    Math.max(STRIP_HEIGHT, Math.round((STRIP_HEIGHT * box.width) / box.height)),
+  );
 }
 
 /** Scales to the network's range of -1 to 1, stretching the contrast of dim or faded print. */

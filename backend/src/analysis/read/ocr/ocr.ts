@@ -9,7 +9,7 @@ import { cutStrip, STRIP_HEIGHT, stripWidth } from './line-strip.ts';
 const MIN_CONFIDENCE = 0.55;
 const SURE_CONFIDENCE = 0.9;
 /** Reading costs time by strip width. The largest print is read first, and a page of small print is cut short. */
-const WIDTH_BUDGET = Number(process.env.BUD ?? 9000);
+const WIDTH_BUDGET = 9000;
 /** Lines read both ways up before the photo's way up is taken as known. */
 const VOTES_TO_SETTLE = 2;
 const STEEP = Math.PI / 4;
@@ -34,7 +34,9 @@ function inReadingOrder(lines: TextLine[]): TextLine[] {
   const down = ({ box }: TextLine): number => box.y * Math.cos(angle) - box.x * Math.sin(angle);
   const along = ({ box }: TextLine): number => box.x * Math.cos(angle) + box.y * Math.sin(angle);
   return lines.toSorted((a, b) =>
-    Math.abs(down(a) - down(b)) < Math.min(a.box.height, b.box.height) / 2 ? along(a) - along(b) : down(a) - down(b),
+    Math.abs(down(a) - down(b)) < Math.min(a.box.height, b.box.height) / 2
+      ? along(a) - along(b)
+      : down(a) - down(b),
   );
 }
 

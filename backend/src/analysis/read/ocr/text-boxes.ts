@@ -1,17 +1,22 @@
 import type { TextBox } from '../types.ts';
 
-const TEXT_PIXEL_SCORE = Number(process.env.PS ?? 0.15);
-const MIN_BOX_SCORE = Number(process.env.BX ?? 0.35);
+const TEXT_PIXEL_SCORE = 0.15;
+const MIN_BOX_SCORE = 0.35;
 const MIN_BOX_SIDE = 3;
 /** The detector marks a shrunken core of each line; this grows it back. */
-const GROWTH = Number(process.env.GR ?? 1.6);
+const GROWTH = 1.6;
 /** A blob this close to square has no direction of its own, and is taken as level. */
 const MIN_ELONGATION = 1.6;
 /** A line is taken as an arc when that makes it this much thinner. */
 const MAX_ARC_THICKNESS = 0.8;
 
 /** Collects the patch of text pixels around `start` into `members`, and clears it from the map. */
-function takePatch(scores: Float32Array, width: number, start: number, members: Int32Array): [number, number] {
+function takePatch(
+  scores: Float32Array,
+  width: number,
+  start: number,
+  members: Int32Array,
+): [number, number] {
   let count = 0;
   let total = 0;
   const take = (index: number): void => {
