@@ -18,7 +18,10 @@ const PAD_TOKEN = 1;
 
 async function loadTextEncoder(): Promise<(prompt: string) => Promise<Float32Array>> {
   const store = { ...loadSettings(process.env).analyzer, report: console.log };
-  const tokenizer = new Tokenizer(JSON.parse(await readFile(await download(HUB_FILES.tokenizer, store), 'utf8')), {});
+  const tokenizer = new Tokenizer(
+    JSON.parse(await readFile(await download(HUB_FILES.tokenizer, store), 'utf8')),
+    {},
+  );
   const { read } = await downloadWeights(HUB_FILES.textWeights, store);
   const vocabulary = read('text_model.embeddings.token_embedding.weight').values;
   const runtime = await Runtime.start(Math.ceil(availableParallelism() / 2));

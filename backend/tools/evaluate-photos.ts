@@ -1,5 +1,4 @@
 // Scores identification on a folder of labelled photos, as they are and as a hurried shopper would take them.
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createAnalyzer } from '../src/analysis/create-analyzer.ts';
 import type { ScanPhotos } from '../src/analysis/types.ts';
@@ -20,7 +19,7 @@ if (!folder) {
   process.exit(1);
 }
 
-const cases = loadCases(path.resolve(process.env.INIT_CWD ?? '', folder, 'photos/cases.jsonl'));
+const cases = loadCases(folder);
 const analyzer = createAnalyzer(loadSettings(process.env).analyzer, console.error);
 await analyzer.ready;
 

@@ -23,8 +23,9 @@ const caseSchema = z.object({
 
 export type PhotoCase = z.infer<typeof caseSchema> & { files: ScanPhotos };
 
-/** Reads `cases.jsonl`, whose photo paths are relative to itself. */
-export function loadCases(file: string): PhotoCase[] {
+/** Reads a folder's `photos/cases.jsonl`. The folder is relative to where npm was called, and photo paths to that file. */
+export function loadCases(folder: string): PhotoCase[] {
+  const file = path.resolve(process.env.INIT_CWD ?? '', folder, 'photos/cases.jsonl');
   return readFileSync(file, 'utf8')
     .trim()
     .split('\n')
