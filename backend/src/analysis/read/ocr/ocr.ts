@@ -4,6 +4,7 @@ import type { Network, Runtime } from '../runtime.ts';
 import type { Pixels, TextBox, TextLine } from '../types.ts';
 import { TextDecoder } from './decoder.ts';
 import { detectText } from './detector.ts';
+import { fuseLayers } from './fuse.ts';
 import { cutStrip, STRIP_HEIGHT, stripWidth } from './line-strip.ts';
 
 const MIN_CONFIDENCE = 0.55;
@@ -51,8 +52,8 @@ export class Ocr {
   static async load(runtime: Runtime): Promise<Ocr> {
     const dictionary = (await readFile(models.dictionaryPath, 'utf8')).split(/\r?\n/).filter(Boolean);
     return new Ocr(
-      await runtime.load(models.detectionPath),
-      await runtime.load(models.recognitionPath),
+      await runtime.load(fuseLayers(await readFile(models.detectionPath))),
+      await runtime.load(fuseLayers(await readFile(models.recognitionPath))),
       new TextDecoder(dictionary),
     );
   }
