@@ -26,13 +26,24 @@ async function listen(server: Server, { port, host }: Settings): Promise<string>
   return `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
 }
 
-/** Takes no new connections, and lets the requests in flight finish. */
-async function drain(server: Server): Promise<void> {
-  const closed = once(server.close(), 'close');
-  const idle = setInterval(() => server.closeIdleConnections(), 100);
-  setTimeout(() => server.closeAllConnections(), SHUTDOWN_MS).unref();
-  await closed;
-  clearInterval(idle);
+/** Returns a function that takes no new connections, and lets the requests in flight finish. */
+function prepareDrain(server: Server): () => Promise<void> {
+  let inFlight = 0;
+  server.on('request', (_request, response) => {
+    inFlight++;
+    response.once('close', () => inFlight--);
+  });
+  return async () => {
+    const closed = once(server.close(), 'close');
+    // Node does not count a connection that a browser opened ahead of need as idle.
+    const idle = setInterval(
+      () => (inFlight ? server.closeIdleConnections() : server.closeAllConnections()),
+      100,
+    );
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_MS).unref();
+    await closed;
+    clearInterval(idle);
+  };
 }
 
 async function serve(): Promise<void> {
@@ -43,6 +54,7 @@ async function serve(): Promise<void> {
 
   // The port is taken first, so that a busy one is reported before any download starts.
   const server = createServer();
+  const drain = prepareDrain(server);
   const address = await listen(server, settings);
   const analyzer = createAnalyzer(settings.analyzer);
   const app = createApp({ settings, store, analyzer, log: console.log });
@@ -57,7 +69,7 @@ async function serve(): Promise<void> {
 
   await Promise.race([analyzer.ready.then(() => console.log(`Ready to scan: open ${address}`)), stopping]);
   await stopping;
-  await drain(server);
+  await drain();
   await analyzer.close();
   await store.close();
 }

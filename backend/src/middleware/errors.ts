@@ -7,14 +7,9 @@ const DRAIN_MS = 20_000;
 
 /** An error's message may quote what was read from a photo, so only its kind and stack frames are logged. */
 export function describeFault(error: unknown): string {
-  const frames =
-    error instanceof Error
-      ? (error.stack
-          ?.split(error.message)
-          .at(-1)
-          ?.match(/^ +at .*$/gm) ?? [])
-      : [];
-  return [error instanceof Error ? error.name : typeof error, ...frames].join('\n');
+  if (!(error instanceof Error)) return typeof error;
+  const frames = error.stack?.replace(error.message, '').match(/^ +at .*$/gm) ?? [];
+  return [error.name, ...frames].join('\n');
 }
 
 function toApiError(error: unknown, log: (line: string) => void): ApiError {
@@ -34,7 +29,8 @@ export function answerErrors(log: (line: string) => void): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const { code, message, retryAfterSeconds } = toApiError(error, log);
     // A client that is still uploading would see a reset connection instead of the answer.
-    await finished(request.resume(), { signal: AbortSignal.timeout(DRAIN_MS) }).catch(() => {});
+    const patience = AbortSignal.timeout(code === 'timeout' ? 0 : DRAIN_MS);
+    await finished(request.resume(), { signal: patience }).catch(() => response.set('Connection', 'close'));
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
     response.status(ERROR_STATUS[code]).json({ error: code, message } satisfies ErrorBody);
   };

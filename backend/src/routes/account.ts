@@ -30,8 +30,8 @@ export function accountRoutes(accounts: Accounts, limits: Limits): Router {
       response.json(quotaOf(await accounts.read(response.locals.accountId), new Date()));
     })
     .post('/account/delete-request', signedIn, async (_request, response) => {
-      await accounts.remove(response.locals.accountId);
       await limits.failedScans.forget(response.locals.accountId);
+      await accounts.remove(response.locals.accountId);
       response.status(204).end();
     });
 }

@@ -31,7 +31,11 @@ export function openSqliteStore(dataDir: string): Store {
     insert: async (id, { sweepAt, json }) => void insert.run([id, sweepAt, json]),
     read: async (id) => (read.all([id]) as Revision[])[0] ?? null,
     swap: async (id, revision, { sweepAt, json }) => swap.run([sweepAt, json, id, revision]).changes === 1,
-    remove: async (id) => void remove.run([id]),
+    async remove(id) {
+      remove.run([id]);
+      // The write-ahead log still holds every earlier version of the record.
+      database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+    },
     idsToSweep: async (now) => (due.all([now]) as { id: string }[]).map(({ id }) => id),
     createLimiter: (options) =>
       new Promise((resolve, reject) => {
