@@ -1,6 +1,6 @@
 import { appraisalSchema, type Appraisal, type Correction } from '@thrift/core';
 import { vi } from 'vitest';
-import type { Analyzer, ScanInput } from '../src/analysis/types.ts';
+import type { Analyzer } from '../src/analysis/types.ts';
 
 export const APPRAISAL = appraisalSchema.parse({
   title: 'Carhartt Detroit jacket',
@@ -23,7 +23,7 @@ export const APPRAISAL = appraisalSchema.parse({
 
 /** Answers at once, unless a test says otherwise. */
 export class FakeAnalyzer implements Analyzer {
-  analyze = vi.fn(async (_input: ScanInput, _signal: AbortSignal): Promise<Appraisal> => APPRAISAL);
+  analyze = vi.fn<Analyzer['analyze']>(async () => APPRAISAL);
   reprice = vi.fn(async (correction: Correction, previous: Appraisal) => ({ ...previous, ...correction }));
   capabilities = vi.fn<Analyzer['capabilities']>(() => ({
     imageModel: 'test-model',
