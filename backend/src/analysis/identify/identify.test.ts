@@ -21,7 +21,7 @@ function toPhoto(slot, texts) {
       box: { x: 0, y: -0.3 + 0.1 * row, width: 0.4, height, angle: 0, bend: 0, ...box },
     };
   });
-  return { slot, lines, embedding: null, sharpness: 1 };
+  return { slot, lines, labelScores: null, sharpness: 1 };
 }
 
 /** Identifies from given text, with an image model that sees the named type or scene and nothing else. */

@@ -53,7 +53,9 @@ export function createObserver(
       lines: lines.find(runs),
       subjects: subjects.find(runs),
       likeness: Object.fromEntries(
-        photos.flatMap(({ slot, embedding }) => (embedding ? [[slot, labels.likenessTo(embedding)]] : [])),
+        photos.flatMap(({ slot, labelScores }) =>
+          labelScores ? [[slot, labels.likenessFrom(labelScores)]] : [],
+        ),
       ),
     };
   };

@@ -57,7 +57,11 @@ export interface Node {
   attributes: Attribute[];
 }
 
-export function toTensor(name: string, values: Float32Array | Int8Array | BigInt64Array, dims: number[]): Tensor {
+export function toTensor(
+  name: string,
+  values: Float32Array | Int8Array | BigInt64Array,
+  dims: number[],
+): Tensor {
   const raw = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
   return { name, dims, raw, type: ELEMENT_TYPES.get(values.constructor) };
 }
@@ -65,6 +69,8 @@ export function toTensor(name: string, values: Float32Array | Int8Array | BigInt
 /** Whole numbers become integer attributes, and the rest floats. */
 export function toAttributes(values: Record<string, number>): Attribute[] {
   return Object.entries(values).map(([name, value]) =>
-    Number.isInteger(value) ? { name, i: value, type: ATTRIBUTE_TYPES.int } : { name, f: value, type: ATTRIBUTE_TYPES.float },
+    Number.isInteger(value)
+      ? { name, i: value, type: ATTRIBUTE_TYPES.int }
+      : { name, f: value, type: ATTRIBUTE_TYPES.float },
   );
 }

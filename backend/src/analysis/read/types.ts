@@ -30,8 +30,8 @@ export interface PhotoReading {
   slot: PhotoSlot;
   /** In reading order. */
   lines: TextLine[];
-  /** Unit length; null when there is no image model. */
-  embedding: Float32Array | null;
+  /** How well each label describes the photo; null when there is no image model. */
+  labelScores: Float32Array | null;
   sharpness: number;
 }
 

@@ -17,10 +17,13 @@ export async function loadBarcodeReader(): Promise<void> {
   await prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer }, fireImmediately: true });
 }
 
-async function scan(image: Sharp): Promise<string | null> {
+/** The green channel as a PGM file: one byte a pixel, where the reader's raw input would take four. */
+export async function toGreyFile(image: Sharp): Promise<Buffer> {
   const { data, info } = await image.extractChannel('green').raw().toBuffer({ resolveWithObject: true });
-  // As a PGM file it is one byte a pixel, where pixel data would have to be four.
-  const file = Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
+  return Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
+}
+
+async function scan(file: Buffer): Promise<string | null> {
   const results = await readBarcodes(file, {
     formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE'],
     tryInvert: false,
@@ -31,8 +34,8 @@ async function scan(image: Sharp): Promise<string | null> {
 }
 
 /** Reads a retail barcode at any angle. `likely` says that a second, harder look is worth its time. */
-export async function readBarcode(photo: Pixels, likely: boolean): Promise<string | null> {
-  const direct = await scan(fromPixels(photo));
+export async function readBarcode(photo: Pixels, greyFile: Buffer, likely: boolean): Promise<string | null> {
+  const direct = await scan(greyFile);
   if (direct) return direct;
 
   const angle = findStripeAngle(photo);
@@ -43,5 +46,5 @@ export async function readBarcode(photo: Pixels, likely: boolean): Promise<strin
   if (likely && Math.max(photo.width, photo.height) <= SMALL_PHOTO_EDGE)
     image = image.resize(2 * photo.width);
   if (slanted) image = image.rotate(-angle, { background: 'white' });
-  return scan(likely ? image.sharpen({ sigma: 2, m1: 2, m2: 3 }) : image);
+  return scan(await toGreyFile(likely ? image.sharpen({ sigma: 2, m1: 2, m2: 3 }) : image));
 }

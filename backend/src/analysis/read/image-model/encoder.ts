@@ -1,6 +1,7 @@
 import { fromPixels, toPixels } from '../photo.ts';
-import type { Network } from '../runtime.ts';
+import type { Network, Runtime } from '../runtime.ts';
 import type { Pixels } from '../types.ts';
+import { Labels } from './labels.ts';
 
 const SIDE = 224;
 const PATCH = 16;
@@ -29,4 +30,16 @@ export async function embedThumbnail(encoder: Network, { data }: Pixels): Promis
     }
   }
   return toUnitLength((await encoder(patches, [1, PATCHES_PER_ROW ** 2, PATCH_VALUES])).values);
+}
+
+/** From a photo's thumbnail to the scores of all labels. */
+export type ImageModel = (thumbnail: Pixels) => Promise<Float32Array>;
+
+export async function loadImageModel(runtime: Runtime, encoderFile: string): Promise<ImageModel> {
+  const encoder = await runtime.load(encoderFile);
+  const scorer = await runtime.load(new Labels().scorer());
+  return async (thumbnail) => {
+    const embedding = await embedThumbnail(encoder, thumbnail);
+    return (await scorer(embedding, [1, embedding.length])).values;
+  };
 }

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { KNOWLEDGE_DIR } from '../../../config/paths.ts';
+import { GRAPH_INPUT, OnnxGraph } from './onnx-graph.ts';
 import { EMBEDDING_SIZE, LOGIT_BIAS, LOGIT_SCALE } from './source.ts';
 
 /** Made by `npm run labels`. Each record is a sentence's hash, then its embedding as signed bytes. */
@@ -15,11 +16,6 @@ export type Likeness = (prompt: string) => number;
 /** Lower than any real score: that of a sentence which has not been embedded yet. */
 const UNKNOWN = -50;
 
-interface Label {
-  vector: Int8Array;
-  length: number;
-}
-
 function idOf(prompt: string): string {
   return hash('sha256', prompt).slice(0, 2 * ID_BYTES);
 }
@@ -32,36 +28,49 @@ export function toRecord(prompt: string, embedding: Float32Array): Buffer {
 
 /** Sentences embedded ahead of time, so that a scan needs no text encoder. */
 export class Labels {
-  private readonly records = new Map<string, Buffer>();
-  private readonly byPrompt = new Map<string, Label | null>();
+  private readonly rowsById = new Map<string, number>();
+  private readonly rowsByPrompt = new Map<string, number | undefined>();
 
-  constructor(file: Buffer = readFileSync(LABELS_FILE)) {
+  constructor(private readonly file: Buffer = readFileSync(LABELS_FILE)) {
     for (let at = 0; at < file.length; at += RECORD_BYTES) {
-      this.records.set(file.toString('hex', at, at + ID_BYTES), file.subarray(at, at + RECORD_BYTES));
+      this.rowsById.set(file.toString('hex', at, at + ID_BYTES), at / RECORD_BYTES);
     }
   }
 
   recordOf(prompt: string): Buffer | undefined {
-    return this.records.get(idOf(prompt));
+    const row = this.rowOf(prompt);
+    return row === undefined ? undefined : this.file.subarray(row * RECORD_BYTES, (row + 1) * RECORD_BYTES);
   }
 
-  likenessTo(photo: Float32Array): Likeness {
-    return (prompt) => {
-      const label = this.labelOf(prompt);
-      if (!label) return UNKNOWN;
-      let product = 0;
-      for (let index = 0; index < EMBEDDING_SIZE; index++) product += photo[index]! * label.vector[index]!;
-      return (LOGIT_SCALE * product) / label.length + LOGIT_BIAS;
-    };
-  }
-
-  private labelOf(prompt: string): Label | null | undefined {
-    if (!this.byPrompt.has(prompt)) {
-      const record = this.recordOf(prompt);
-      const vector = record && new Int8Array(record.buffer, record.byteOffset + ID_BYTES, EMBEDDING_SIZE);
-      const squares = vector?.reduce((sum, value) => sum + value * value, 0) ?? 0;
-      this.byPrompt.set(prompt, vector ? { vector, length: Math.sqrt(squares) } : null);
+  /** A network from a photo's unit-length embedding to the log-odds of every sentence. */
+  scorer(): Uint8Array {
+    const rows = this.file.length / RECORD_BYTES;
+    const bytes = new Int8Array(this.file.buffer, this.file.byteOffset, this.file.length);
+    const weights = new Float32Array(rows * EMBEDDING_SIZE);
+    for (let row = 0; row < rows; row++) {
+      const vector = bytes.subarray(row * RECORD_BYTES + ID_BYTES, (row + 1) * RECORD_BYTES);
+      let squares = 0;
+      for (let at = 0; at < EMBEDDING_SIZE; at++) squares += vector[at]! ** 2;
+      const scale = LOGIT_SCALE / Math.sqrt(squares);
+      for (let at = 0; at < EMBEDDING_SIZE; at++) weights[row * EMBEDDING_SIZE + at] = vector[at]! * scale;
     }
-    return this.byPrompt.get(prompt);
+    const graph = new OnnxGraph();
+    const inputs = [
+      GRAPH_INPUT,
+      graph.constant(weights, [rows, EMBEDDING_SIZE]),
+      graph.constant(Float32Array.of(LOGIT_BIAS)),
+    ];
+    return graph.serialize(graph.op('Gemm', inputs, { transB: 1 }));
+  }
+
+  /** Looks sentences up in the scorer's output. */
+  likenessFrom(scores: Float32Array): Likeness {
+    return (prompt) => scores[this.rowOf(prompt) ?? -1] ?? UNKNOWN;
+  }
+
+  private rowOf(prompt: string): number | undefined {
+    let row = this.rowsByPrompt.get(prompt);
+    if (row === undefined) this.rowsByPrompt.set(prompt, (row = this.rowsById.get(idOf(prompt))));
+    return row;
   }
 }

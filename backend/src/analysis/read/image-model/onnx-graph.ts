@@ -1,4 +1,11 @@
-import { ELEMENT_TYPES, MODEL_FORMAT, toAttributes, toTensor, type Node, type Tensor } from '../onnx-format.ts';
+import {
+  ELEMENT_TYPES,
+  MODEL_FORMAT,
+  toAttributes,
+  toTensor,
+  type Node,
+  type Tensor,
+} from '../onnx-format.ts';
 
 const FLOAT_PORT = { tensor: { element: ELEMENT_TYPES.get(Float32Array) } };
 const RUNTIME_DOMAIN = 'com.microsoft';

@@ -9,28 +9,34 @@ const MAX_ENLARGEMENT = 1.5;
 const SIZE_STEP = 32;
 const MEAN = [0.485, 0.456, 0.406];
 const DEVIATION = [0.229, 0.224, 0.225];
+const LEVELS = MEAN.map((mean, plane) =>
+  Float32Array.from({ length: 256 }, (_, value) => (value / 255 - mean) / DEVIATION[plane]!),
+);
 
 /** The network takes its planes in blue, green, red order. */
 function toPlanes({ data, width, height }: Pixels): Float32Array {
   const area = width * height;
   const planes = new Float32Array(3 * area);
-  for (let plane = 0; plane < 3; plane++) {
-    const gain = 1 / (255 * DEVIATION[plane]!);
-    const offset = MEAN[plane]! / DEVIATION[plane]!;
-    for (let index = 0; index < area; index++) {
-      planes[plane * area + index] = data[3 * index + 2 - plane]! * gain - offset;
-    }
+  const [blue, green, red] = LEVELS as [Float32Array, Float32Array, Float32Array];
+  for (let index = 0; index < area; index++) {
+    planes[index] = blue[data[3 * index + 2]!]!;
+    planes[area + index] = green[data[3 * index + 1]!]!;
+    planes[2 * area + index] = red[data[3 * index]!]!;
   }
   return planes;
 }
 
-/** Finds the lines of text in a photo, in the photo's own pixels. */
-export async function detectText(network: Network, photo: Pixels): Promise<TextBox[]> {
+export function toDetectionCopy(photo: Pixels): Promise<Pixels> {
   const scale = Math.min(MAX_ENLARGEMENT, Math.sqrt(DETECTION_AREA / (photo.width * photo.height)));
   const [width, height] = [photo.width, photo.height].map(
     (side) => Math.max(1, Math.round((side * scale) / SIZE_STEP)) * SIZE_STEP,
-  ) as [number, number];
-  const copy = await toPixels(fromPixels(photo).resize(width, height, { fit: 'fill', kernel: 'linear' }));
+  );
+  return toPixels(fromPixels(photo).resize(width, height, { fit: 'fill', kernel: 'linear' }));
+}
+
+/** Finds the lines of text in a photo's detection copy, and gives them in the photo's own pixels. */
+export async function detectText(network: Network, photo: Pixels, copy: Pixels): Promise<TextBox[]> {
+  const { width, height } = copy;
   const scores = await network(toPlanes(copy), [1, 3, height, width]);
 
   const [scaleX, scaleY] = [photo.width / width, photo.height / height];

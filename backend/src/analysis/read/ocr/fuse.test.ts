@@ -19,10 +19,13 @@ it.each([
   const runtime = await Runtime.start(1);
   const files = [readFileSync(path), fuseLayers(readFileSync(path))];
   const outputs = [];
-  for (const file of files) outputs.push((await (await runtime.load(file))(input, [1, 3, height, width])).values);
+  for (const file of files)
+    outputs.push((await (await runtime.load(file))(input, [1, 3, height, width])).values);
 
   const [stock, fused] = outputs;
   expect(stock.some((value) => value > 0.9)).toBe(true);
-  expect(stock.reduce((worst, value, at) => Math.max(worst, Math.abs(value - fused[at])), 0)).toBeLessThan(0.005);
+  expect(stock.reduce((worst, value, at) => Math.max(worst, Math.abs(value - fused[at])), 0)).toBeLessThan(
+    0.005,
+  );
   expect(new GraphEditor(files[1]).nodes.length).toBeLessThan(0.7 * new GraphEditor(files[0]).nodes.length);
 });

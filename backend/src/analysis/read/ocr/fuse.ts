@@ -10,8 +10,12 @@ interface Rescale {
 
 function rescaleAfter(graph: GraphEditor, node: Node): Rescale | null {
   const nodes = graph.chainAfter(node, ['Mul', 'Add']);
-  const [scale, shift] = (nodes ?? []).map(({ inputs }) => inputs.map((name) => graph.valuesOf(name)).find(Boolean));
-  return nodes && scale?.length === 1 && shift?.length === 1 ? { nodes, scale: scale[0]!, shift: shift[0]! } : null;
+  const [scale, shift] = (nodes ?? []).map(({ inputs }) =>
+    inputs.map((name) => graph.valuesOf(name)).find(Boolean),
+  );
+  return nodes && scale?.length === 1 && shift?.length === 1
+    ? { nodes, scale: scale[0]!, shift: shift[0]! }
+    : null;
 }
 
 function rewriteConv(
@@ -24,8 +28,13 @@ function rewriteConv(
   const weights = graph.valuesOf(conv.inputs[1])!;
   const size = weights.length / dims[0]!;
   const biases = graph.valuesOf(conv.inputs[2]) ?? new Float32Array(dims[0]!);
-  conv.inputs[1] = graph.addConstant(weights.map((weight) => weight * scale), dims);
-  conv.inputs[2] = graph.addConstant(biases.map((bias, at) => newBias(bias, weights.subarray(at * size, (at + 1) * size))));
+  conv.inputs[1] = graph.addConstant(
+    weights.map((weight) => weight * scale),
+    dims,
+  );
+  conv.inputs[2] = graph.addConstant(
+    biases.map((bias, at) => newBias(bias, weights.subarray(at * size, (at + 1) * size))),
+  );
 }
 
 function foldIntoProducer(graph: GraphEditor, conv: Node, { nodes, scale, shift }: Rescale): void {
@@ -39,19 +48,37 @@ function fuseHardSwish(graph: GraphEditor, conv: Node): Node | null {
   const add = graph.readersOf(conv).find(({ op }) => op === 'Add');
   const chain = add && graph.chainAfter(add, ['Clip', 'Mul', 'Div']);
   if (!chain) return null;
-  const gate = { op: 'HardSigmoid', inputs: conv.outputs, outputs: add.outputs, attributes: toAttributes({ alpha: 1 / 6, beta: 0.5 }) };
-  const product = { op: 'Mul', inputs: [...conv.outputs, ...gate.outputs], outputs: chain.at(-1)!.outputs, attributes: [] };
+  const gate = {
+    op: 'HardSigmoid',
+    inputs: conv.outputs,
+    outputs: add.outputs,
+    attributes: toAttributes({ alpha: 1 / 6, beta: 0.5 }),
+  };
+  const product = {
+    op: 'Mul',
+    inputs: [...conv.outputs, ...gate.outputs],
+    outputs: chain.at(-1)!.outputs,
+    attributes: [],
+  };
   graph.replace([add, ...chain], gate, product);
   return product;
 }
 
 /** A padded convolution would rescale its padding too, so before one the rescale stays, as a single step. */
-function foldIntoReaders(graph: GraphEditor, source: Node, channels: number, { nodes, scale, shift }: Rescale): void {
+function foldIntoReaders(
+  graph: GraphEditor,
+  source: Node,
+  channels: number,
+  { nodes, scale, shift }: Rescale,
+): void {
   const readers = graph.readersOf(nodes.at(-1)!);
-  const isPointwise = ({ op, inputs }: Node): boolean => op === 'Conv' && graph.dimsOf(inputs[1]).slice(2).join() === '1,1';
+  const isPointwise = ({ op, inputs }: Node): boolean =>
+    op === 'Conv' && graph.dimsOf(inputs[1]).slice(2).join() === '1,1';
   if (readers.every(isPointwise)) {
     for (const conv of readers) {
-      rewriteConv(graph, conv, scale, (bias, weights) => weights.reduce((sum, weight) => sum + weight * shift, bias));
+      rewriteConv(graph, conv, scale, (bias, weights) =>
+        weights.reduce((sum, weight) => sum + weight * shift, bias),
+      );
       conv.inputs[0] = source.outputs[0]!;
     }
     return graph.replace(nodes);

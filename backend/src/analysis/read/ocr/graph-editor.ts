@@ -60,7 +60,9 @@ export class GraphEditor {
 
   serialize(): Uint8Array {
     const used = new Set(this.nodes.flatMap(({ inputs }) => inputs));
-    const constants = [...this.constants].flatMap(([name, tensor]) => (used.has(name) ? { ...tensor, name } : []));
+    const constants = [...this.constants].flatMap(([name, tensor]) =>
+      used.has(name) ? { ...tensor, name } : [],
+    );
     return MODEL_FORMAT.encode({
       ...this.model,
       irVersion: Math.max(MIN_FORMAT_VERSION, this.model.irVersion),

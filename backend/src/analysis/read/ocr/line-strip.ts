@@ -14,7 +14,8 @@ export function stripWidth(box: TextBox): number {
 /** Scales to the network's range of -1 to 1, stretching the contrast of dim or faded print. */
 function normalize(strip: Float32Array): void {
   let [darkest, lightest] = [255, 0];
-  for (const value of strip) {
+  for (let index = 0; index < strip.length; index++) {
+    const value = strip[index]!;
     if (value < darkest) darkest = value;
     if (value > lightest) lightest = value;
   }
@@ -41,7 +42,8 @@ export function cutStrip({ data, width, height }: Pixels, box: TextBox): Float32
       const across = box.bend * distance * distance + offset * leanCos;
       const x = Math.max(0, Math.min(width - 1, box.x - 0.5 + along * cos - across * sin));
       const y = Math.max(0, Math.min(height - 1, box.y - 0.5 + along * sin + across * cos));
-      const [partX, partY] = [x % 1, y % 1];
+      const partX = x - Math.floor(x);
+      const partY = y - Math.floor(y);
       const corner = 3 * (Math.floor(y) * width + Math.floor(x));
       const right = partX > 0 ? 3 : 0;
       const down = partY > 0 ? 3 * width : 0;

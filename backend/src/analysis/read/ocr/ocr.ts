@@ -58,8 +58,8 @@ export class Ocr {
     );
   }
 
-  async read(photo: Pixels): Promise<TextLine[]> {
-    const boxes = (await detectText(this.detector, photo))
+  async read(photo: Pixels, detectionCopy: Pixels): Promise<TextLine[]> {
+    const boxes = (await detectText(this.detector, photo, detectionCopy))
       // Sideways lines all start out pointing the same way, so that they can vote together.
       .map((box) => (box.angle < -STEEP ? turnOver(box) : box))
       .sort((a, b) => b.height - a.height);
