@@ -3,8 +3,12 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import dotenv from 'dotenv';
-import { lanNetwork } from 'lan-network';
+import type * as LanNetwork from 'lan-network';
 import { ROOT } from './workspace.ts';
+
+const require = createRequire(import.meta.url);
+// This package has no entry point for `import`.
+const { lanNetwork } = require('lan-network') as typeof LanNetwork;
 
 const EVERY_INTERFACE = '0.0.0.0';
 
@@ -21,7 +25,7 @@ const backend = spawn(process.execPath, ['bin/thrift-scanner.js'], {
   env: { ...process.env, HOST: host },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const expoCli = require.resolve('expo/bin/cli');
 const devServer = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
   cwd: path.join(ROOT, 'frontend'),
   env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
