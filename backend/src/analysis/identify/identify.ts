@@ -72,7 +72,7 @@ export function identify(seen: Observation, thisYear: number): Identification {
     {
       brand: group === 'coins' ? null : brand?.name,
       subject: subject?.subject.name,
-      line: line?.line.name,
+      line: line?.name,
       model: platform?.name ?? (line ? null : model?.code),
       headline,
       motif,
