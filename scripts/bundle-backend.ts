@@ -18,7 +18,7 @@ const { outputFiles } = buildSync({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // Keeps what is imported on demand out of the start-up.
+  // Keeps the database driver that is not in use out of the start-up.
   splitting: true,
   external: [...Object.keys(manifest.dependencies), ...SHIPPED_PACKAGES],
   write: false,

@@ -29,3 +29,16 @@ export function readTables<Row>(folder: string, schema: z.ZodType<Row>): Row[] {
     .sort()
     .flatMap((file) => readTable(path.join(folder, file), schema));
 }
+
+/** Requires a row for every key, so that lookups need no fallback. */
+export function readKeyedTable<Key extends string, Row>(
+  file: string,
+  schema: z.ZodType<Row>,
+  keys: readonly Key[],
+  keyOf: (row: Row) => Key,
+): Record<Key, Row> {
+  const rows = new Map(readTable(file, schema).map((row) => [keyOf(row), row]));
+  const missing = keys.filter((key) => !rows.has(key));
+  if (missing.length > 0) throw new Error(`${file} has no row for ${missing.join(', ')}`);
+  return Object.fromEntries(rows) as Record<Key, Row>;
+}

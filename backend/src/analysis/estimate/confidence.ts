@@ -1,8 +1,8 @@
 import type { Confidence } from '@thrift/core';
+import { GROUPS } from '../../knowledge/groups.ts';
 import type { MarketReading } from './blend.ts';
 import type { Guide } from './guide.ts';
 import type { RecognizedItem } from './recognize.ts';
-import { GROUPS } from './tables.ts';
 
 export function isPricedSpecifically({ basis }: Guide): boolean {
   return basis === 'line' || basis === 'brand';

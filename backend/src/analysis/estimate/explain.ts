@@ -1,9 +1,9 @@
 import { CONDITION_LABELS } from '@thrift/core';
 import { fullNameOf } from '../../knowledge/catalog.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
 import type { MarketReading } from './blend.ts';
 import type { Guide } from './guide.ts';
 import type { RecognizedItem } from './recognize.ts';
-import { GROUPS } from './tables.ts';
 import type { PriceEvidence } from './types.ts';
 
 const list = new Intl.ListFormat('en-US');

@@ -1,16 +1,15 @@
 import type { Catalog } from '../../knowledge/catalog.ts';
 import { describeYears } from '../../knowledge/era.ts';
+import { GROUPS, isKin, plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ProductLine } from '../../knowledge/schema.ts';
 import { termSchema, type Basis, type Calibration, type Term } from './calibration.ts';
-import { isKin, plainTypeOf } from './pick-names.ts';
 import { isAccessory, isInCategory } from './pick-type.ts';
 import type { RecognizedItem } from './recognize.ts';
 import { mean } from './statistics.ts';
 import {
   CATEGORIES,
   CONDITIONS,
-  GROUPS,
   OFTEN_FAKED,
   SILVER_COINS,
   type PriceWord,

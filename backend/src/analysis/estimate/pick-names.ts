@@ -1,28 +1,18 @@
 import type { Category } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { GROUPS, isKin, plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey, toWords, type PhraseMatch } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
 import { best, covers, lengthOf, outermost, overlaps, type Mentions, type Span } from './mentions.ts';
 import { isAccessory, isInCategory, type PickedType } from './pick-type.ts';
-import { GROUPS } from './tables.ts';
 
 const LOOK_ALIKE_WORDS = new Set(['style', 'inspired', 'like', 'type', 'dupe', 'look']);
-
-export function plainTypeOf(group: Group, catalog: Catalog): ItemType {
-  const type = catalog.types.get(GROUPS[group].plainType);
-  if (!type) throw new Error(`prices/groups.csv names an unknown type for ${group}`);
-  return type;
-}
 
 export function typeOfLine(line: ProductLine, catalog: Catalog): ItemType | null {
   if (!line.type) return null;
   return (
     catalog.types.get(line.type) ?? outermost(catalog.types.findIn(toWords(line.type))).at(-1)?.entry ?? null
   );
-}
-
-export function isKin(a: Group, b: Group): boolean {
-  return GROUPS[a].family === GROUPS[b].family;
 }
 
 /** The brand field as typed: "lululemon athletica" and "Nike, Inc." are known brands. */

@@ -1,9 +1,10 @@
 import type { Category } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, ItemType, ProductLine } from '../../knowledge/schema.ts';
 import { best, covers, lengthOf, type Mentions, type Span, type TypeMention } from './mentions.ts';
-import { ACCESSORY_TYPES, CATEGORIES, GROUPS } from './tables.ts';
+import { ACCESSORY_TYPES, CATEGORIES } from './tables.ts';
 
 export interface TypeClues {
   category: Category;

@@ -1,19 +1,12 @@
 import type { Category, Condition } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
 import { describeYears, parseEra, type Years } from '../../knowledge/era.ts';
+import { plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey, type PhraseMatch } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
 import { isGameFor } from './game-or-console.ts';
 import { covers, findMentions, lengthOf, type Mentions, type Span } from './mentions.ts';
-import {
-  lookUpBrand,
-  pickBrand,
-  pickLine,
-  pickSubject,
-  plainTypeOf,
-  plausibleLines,
-  typeOfLine,
-} from './pick-names.ts';
+import { lookUpBrand, pickBrand, pickLine, pickSubject, plausibleLines, typeOfLine } from './pick-names.ts';
 import { isAccessory, pickType, type PickedType } from './pick-type.ts';
 import type { PriceWord } from './tables.ts';
 import { findCondition, findLot, findPriceWords, type Lot } from './title-facts.ts';

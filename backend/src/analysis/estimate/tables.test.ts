@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { loadCatalog } from '../../knowledge/catalog.ts';
-import { ACCESSORY_TYPES, CATEGORIES, GROUPS, OFTEN_FAKED, SILVER_COINS, VAGUE_WORDS } from './tables.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
+import { ACCESSORY_TYPES, CATEGORIES, OFTEN_FAKED, SILVER_COINS, VAGUE_WORDS } from './tables.ts';
 
 const { types, brands } = loadCatalog();
 

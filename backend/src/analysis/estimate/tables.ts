@@ -1,14 +1,9 @@
 import { categorySchema, conditionSchema, type Category, type Condition } from '@thrift/core';
 import * as z from 'zod';
+import { familySchema } from '../../knowledge/groups.ts';
 import { PhraseIndex, toKey } from '../../knowledge/phrase-index.ts';
-import { cell, groupSchema, type Group } from '../../knowledge/schema.ts';
-import { readTable } from '../../knowledge/table.ts';
-
-// prettier-ignore
-const familySchema = z.enum([
-  'clothing', 'wearables', 'media', 'tech', 'playthings', 'homeware', 'coins', 'adornment', 'gear', 'beauty',
-  'sundries',
-]);
+import { cell, groupSchema } from '../../knowledge/schema.ts';
+import { readKeyedTable, readTable } from '../../knowledge/table.ts';
 
 const categoryRowSchema = z.object({
   category: categorySchema,
@@ -16,20 +11,6 @@ const categoryRowSchema = z.object({
   thriftUsd: cell.positive,
   /** What an item of this category is unless its title says otherwise. */
   usualType: cell.optionalName,
-});
-
-const groupRowSchema = z.object({
-  group: groupSchema,
-  family: familySchema,
-  /** The group's most ordinary type, which brand factors are measured against. */
-  plainType: cell.name,
-  vintageFactor: cell.positive,
-  /** A branded new one against a good used one. */
-  newFactor: cell.positive,
-  /** Its items have titles of their own, in which any other word can turn up. */
-  titled: cell.flag,
-  /** Knowing the title still leaves the pressing or the grade open. */
-  graded: cell.flag,
 });
 
 const conditionRowSchema = z.object({ name: conditionSchema, aliases: cell.list, factor: cell.positive });
@@ -60,42 +41,22 @@ const silverCoinSchema = z.object({
 });
 
 export type CategoryRow = z.infer<typeof categoryRowSchema>;
-export type GroupRow = z.infer<typeof groupRowSchema>;
 export type ConditionRow = z.infer<typeof conditionRowSchema>;
 export type PriceWord = z.infer<typeof priceWordSchema>;
 export type VagueWord = z.infer<typeof vagueWordSchema>;
 export type SilverCoin = z.infer<typeof silverCoinSchema>;
 
-/** Requires a row for every key, so that lookups need no fallback. */
-function keyed<Key extends string, Row>(
-  file: string,
-  schema: z.ZodType<Row>,
-  keys: readonly Key[],
-  keyOf: (row: Row) => Key,
-): Record<Key, Row> {
-  const rows = new Map(readTable(file, schema).map((row) => [keyOf(row), row]));
-  const missing = keys.filter((key) => !rows.has(key));
-  if (missing.length > 0) throw new Error(`${file} has no row for ${missing.join(', ')}`);
-  return Object.fromEntries(rows) as Record<Key, Row>;
-}
-
 function nameKeys(file: string): Set<string> {
   return new Set(readTable(file, z.object({ name: cell.name })).map((row) => toKey(row.name)));
 }
 
-export const CATEGORIES: Record<Category, CategoryRow> = keyed(
+export const CATEGORIES: Record<Category, CategoryRow> = readKeyedTable(
   'prices/categories.csv',
   categoryRowSchema,
   categorySchema.options,
   (row) => row.category,
 );
-export const GROUPS: Record<Group, GroupRow> = keyed(
-  'prices/groups.csv',
-  groupRowSchema,
-  groupSchema.options,
-  (row) => row.group,
-);
-export const CONDITIONS: Record<Condition, ConditionRow> = keyed(
+export const CONDITIONS: Record<Condition, ConditionRow> = readKeyedTable(
   'prices/conditions.csv',
   conditionRowSchema,
   conditionSchema.options,

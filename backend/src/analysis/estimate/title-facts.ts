@@ -1,7 +1,8 @@
 import type { Condition } from '@thrift/core';
+import { GROUPS } from '../../knowledge/groups.ts';
 import type { Group } from '../../knowledge/schema.ts';
 import { best, covers, outermost, type Span } from './mentions.ts';
-import { CONDITION_WORDS, CONDITIONS, GROUPS, PRICE_WORDS, type PriceWord } from './tables.ts';
+import { CONDITION_WORDS, CONDITIONS, PRICE_WORDS, type PriceWord } from './tables.ts';
 
 const NEGATIONS = new Set(['no', 'not', 'non', 'never', 'without']);
 

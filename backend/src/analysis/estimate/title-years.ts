@@ -1,6 +1,6 @@
 import { parseEra, type Years } from '../../knowledge/era.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
 import type { Group } from '../../knowledge/schema.ts';
-import { GROUPS } from './tables.ts';
 
 const SAYS_OLD = /\b(?:vintage|vtg|antique)\b/;
 const ERA =

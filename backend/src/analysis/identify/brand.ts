@@ -1,9 +1,8 @@
+import { GROUPS, isKin } from '../../knowledge/groups.ts';
 import { promptFor } from '../../knowledge/looks.ts';
 import { toKey, toWords } from '../../knowledge/phrase-index.ts';
 import type { Brand } from '../../knowledge/schema.ts';
 import { isEnglishWord } from '../../knowledge/english.ts';
-import { isKin } from '../estimate/pick-names.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import type { TypeRanking } from './item-type.ts';
 import { misreadLetters, type Sighting } from './name-finder.ts';
 import type { Observation } from './observation.ts';

@@ -69,7 +69,7 @@ export function identifyCorrected(
     modelNumber: previous.modelNumber,
     searchQuery,
     broaderQuery: broader && broader !== searchQuery ? broader : null,
-    evidence: ['Priced from the details that you entered'],
+    evidence: ['Priced from the details that you entered.'],
     tips: [],
     doubtful: false,
   };

@@ -1,8 +1,8 @@
 import { isEnglishWord, respell } from '../../knowledge/english.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
 import { NOT_NAMES } from '../../knowledge/marks.ts';
 import { toKey, toWords } from '../../knowledge/phrase-index.ts';
 import type { ItemType } from '../../knowledge/schema.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import { misreadLetters } from './name-finder.ts';
 import type { Observation } from './observation.ts';
 import type { Print } from './prints.ts';

@@ -86,6 +86,19 @@ export function identify(seen: Observation, thisYear: number): Identification {
   );
   // With no name to search by, the barcode finds the very product.
   const byBarcode = seen.barcode && (kind.scene === 'barcode' || !type) && !line && !(brand && model);
+  const evidence = [
+    brand?.evidence,
+    line?.evidence,
+    subject?.evidence,
+    headline && `Its largest print reads “${headline}”`,
+    model && reads(model.print, model.code),
+    material && `It is marked as ${material}`,
+    seen.barcode && `The barcode is ${seen.barcode}`,
+    kind.evidence,
+    motif && `Judged by eye, not read: ${motif}`,
+    ...dated.evidence,
+    condition?.evidence,
+  ];
 
   return {
     ...names,
@@ -93,24 +106,11 @@ export function identify(seen: Observation, thisYear: number): Identification {
     ...dating,
     brand: brand?.name ?? null,
     category: categoryOf(seen.chosenCategory, kind.category, dating.isVintage),
+    evidence: [...new Set(evidence)].flatMap((sentence) => (sentence ? `${sentence}.` : [])),
     condition: condition?.condition ?? 'good',
     conditionAssumed: !condition,
     barcode: seen.barcode,
     modelNumber: model?.code ?? null,
-    evidence: [
-      brand?.evidence,
-      line?.evidence,
-      subject?.evidence,
-      headline && `Its largest print reads “${headline}”`,
-      model && reads(model.print, model.code),
-      material && `It is marked as ${material}`,
-      seen.barcode && `The barcode is ${seen.barcode}`,
-      kind.evidence,
-      ...dated.evidence,
-      condition?.evidence,
-    ].filter(
-      (sentence, index, all): sentence is string => Boolean(sentence) && all.indexOf(sentence) === index,
-    ),
     tips: suggestPhotos(kind, seen),
     doubtful:
       kind.sureness < SURE_OF_TYPE ||

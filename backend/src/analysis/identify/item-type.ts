@@ -1,9 +1,10 @@
 import type { Category } from '@thrift/core';
+import { GROUPS } from '../../knowledge/groups.ts';
 import { promptFor } from '../../knowledge/looks.ts';
 import { MARKS } from '../../knowledge/marks.ts';
 import type { Group, ItemType } from '../../knowledge/schema.ts';
 import { typeOfLine } from '../estimate/pick-names.ts';
-import { GROUPS, VAGUE_WORDS } from '../estimate/tables.ts';
+import { VAGUE_WORDS } from '../estimate/tables.ts';
 import type { Observation } from './observation.ts';
 import { findMarks } from './prints.ts';
 import { rank, shareOf, type Ranked } from './ranking.ts';

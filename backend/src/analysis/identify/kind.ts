@@ -1,7 +1,8 @@
 import { CATEGORY_LABELS, type Category } from '@thrift/core';
+import { plainTypeOf } from '../../knowledge/groups.ts';
 import { MARKS } from '../../knowledge/marks.ts';
 import type { ItemType } from '../../knowledge/schema.ts';
-import { lookUpBrand, plainTypeOf, typeOfLine } from '../estimate/pick-names.ts';
+import { lookUpBrand, typeOfLine } from '../estimate/pick-names.ts';
 import { chooseBrand, type BrandChoice } from './brand.ts';
 import { readCoinYear } from './dating.ts';
 import { chooseType, rankTypes, rerank, scoreByLook } from './item-type.ts';

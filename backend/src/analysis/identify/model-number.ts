@@ -1,5 +1,5 @@
+import { GROUPS } from '../../knowledge/groups.ts';
 import type { Group } from '../../knowledge/schema.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import type { Print } from './prints.ts';
 import { rank } from './ranking.ts';
 

@@ -1,9 +1,8 @@
 import { fullNameOf } from '../../knowledge/catalog.ts';
+import { GROUPS, isKin } from '../../knowledge/groups.ts';
 import { promptFor } from '../../knowledge/looks.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { ProductLine } from '../../knowledge/schema.ts';
-import { isKin } from '../estimate/pick-names.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import type { BrandChoice } from './brand.ts';
 import type { TypeRanking } from './item-type.ts';
 import type { Sighting } from './name-finder.ts';

@@ -1,6 +1,6 @@
+import { GROUPS } from '../../knowledge/groups.ts';
 import { promptFor } from '../../knowledge/looks.ts';
 import type { Group, Subject } from '../../knowledge/schema.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import type { Sighting } from './name-finder.ts';
 import type { Observation } from './observation.ts';
 import { rank, shareOf } from './ranking.ts';

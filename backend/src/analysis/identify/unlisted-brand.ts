@@ -1,7 +1,7 @@
 import { isEnglishWord } from '../../knowledge/english.ts';
+import { GROUPS } from '../../knowledge/groups.ts';
 import { MARKS } from '../../knowledge/marks.ts';
 import type { ItemType } from '../../knowledge/schema.ts';
-import { GROUPS } from '../estimate/tables.ts';
 import type { BrandChoice } from './brand.ts';
 import type { Observation } from './observation.ts';
 import { findMarks, type Print } from './prints.ts';
