@@ -1,4 +1,4 @@
-# For the SearXNG in compose.yaml, which only the scanner can reach. SEARXNG_SECRET gives its secret key.
+# SearXNG settings for the scanner. Keep it on a private address. SEARXNG_SECRET gives its secret key.
 use_default_settings: true
 search:
   formats: [html, json]

@@ -1,4 +1,9 @@
 // Scores identification on a folder of labelled photos, as they are and as a hurried shopper would take them.
+// Where the folder holds sales too, the price guide is scored on all of them.
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { createAnalyzer } from '../src/analysis/create-analyzer.ts';
 import type { ScanPhotos } from '../src/analysis/types.ts';
@@ -70,3 +75,9 @@ console.log('| Measure | As given | Tilted, dim and blurred |\n|---|---|---|');
 for (const measure of Object.keys(clean))
   console.log(`| ${measure} | ${clean[measure]} | ${degraded[measure]} |`);
 await analyzer.close();
+
+const sales = path.resolve(process.env.INIT_CWD ?? '', folder, 'prices/listings.jsonl');
+if (existsSync(sales)) {
+  const scorePrices = fileURLToPath(new URL('evaluate-prices.ts', import.meta.url));
+  execFileSync(process.execPath, [...process.execArgv, scorePrices, sales], { stdio: 'inherit' });
+}
