@@ -1,11 +1,11 @@
 import { PHOTO_SLOTS, type PhotoSlot } from '@thrift/core';
 import type { ScanPhotos } from '../types.ts';
-import { loadBarcodeReader, readBarcode, toGreyFile } from './barcode/barcode.ts';
+import { loadBarcodeReader, readBarcode } from './barcode/barcode.ts';
 import { findPrintedBarcode } from './barcode/digits.ts';
 import { loadImageModel, toThumbnail, type ImageModel } from './image-model/encoder.ts';
 import { toDetectionCopy } from './ocr/detector.ts';
 import { Ocr } from './ocr/ocr.ts';
-import { decodePhoto, fromPixels } from './photo.ts';
+import { decodePhoto } from './photo.ts';
 import { Runtime } from './runtime.ts';
 import { measureSharpness } from './sharpness.ts';
 import type { PhotoReading, Pixels, Reading } from './types.ts';
@@ -23,18 +23,13 @@ interface PreparedPhoto {
   pixels: Pixels;
   thumbnail: Pixels;
   detectionCopy: Pixels;
-  greyFile: Buffer;
 }
 
 /** Each reader's copy is made side by side, before inference takes every core. */
 async function prepare(file: Uint8Array, slot: PhotoSlot): Promise<PreparedPhoto> {
   const pixels = await decodePhoto(file, slot);
-  const [thumbnail, detectionCopy, greyFile] = await Promise.all([
-    toThumbnail(pixels),
-    toDetectionCopy(pixels),
-    toGreyFile(fromPixels(pixels)),
-  ]);
-  return { slot, pixels, thumbnail, detectionCopy, greyFile };
+  const [thumbnail, detectionCopy] = await Promise.all([toThumbnail(pixels), toDetectionCopy(pixels)]);
+  return { slot, pixels, thumbnail, detectionCopy };
 }
 
 /** Text, barcode and label scores of a scan's photos. It blocks its thread, so it runs in a child process. */
@@ -63,11 +58,11 @@ export class Reader {
 
     const photos: PhotoReading[] = [];
     let barcode: string | null = null;
-    for (const { slot, pixels, thumbnail, detectionCopy, greyFile } of prepared) {
+    for (const { slot, pixels, thumbnail, detectionCopy } of prepared) {
       const labelScores = this.imageModel && (await this.imageModel(thumbnail));
       const lines = await this.ocr.read(pixels, detectionCopy);
       const showsDigits = lines.some(({ text }) => BARCODE_DIGITS.test(text));
-      barcode ??= await readBarcode(pixels, greyFile, showsDigits);
+      barcode ??= await readBarcode(pixels, showsDigits);
       photos.push({ slot, lines, labelScores, sharpness: measureSharpness(thumbnail) });
     }
     barcode ??= findPrintedBarcode(photos.flatMap(({ lines }) => lines.map(({ text }) => text)));

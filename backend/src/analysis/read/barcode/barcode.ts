@@ -17,13 +17,10 @@ export async function loadBarcodeReader(): Promise<void> {
   await prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer }, fireImmediately: true });
 }
 
-/** The green channel as a PGM file: one byte a pixel, where the reader's raw input would take four. */
-export async function toGreyFile(image: Sharp): Promise<Buffer> {
+async function scan(image: Sharp): Promise<string | null> {
   const { data, info } = await image.extractChannel('green').raw().toBuffer({ resolveWithObject: true });
-  return Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
-}
-
-async function scan(file: Buffer): Promise<string | null> {
+  // As a PGM file it is one byte a pixel, where the reader's raw input would take four.
+  const file = Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
   const results = await readBarcodes(file, {
     formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE'],
     tryInvert: false,
@@ -33,18 +30,18 @@ async function scan(file: Buffer): Promise<string | null> {
   return digits ? toListedForm(digits) : null;
 }
 
-/** Reads a retail barcode at any angle. `likely` says that a second, harder look is worth its time. */
-export async function readBarcode(photo: Pixels, greyFile: Buffer, likely: boolean): Promise<string | null> {
-  const direct = await scan(greyFile);
+/** Reads a retail barcode at any angle. `showsDigits` says that a long number was read, as stands under one. */
+export async function readBarcode(photo: Pixels, showsDigits: boolean): Promise<string | null> {
+  const direct = await scan(fromPixels(photo));
   if (direct) return direct;
 
   const angle = findStripeAngle(photo);
   const slanted = angle !== null && Math.abs(angle - 90 * Math.round(angle / 90)) > TOLERATED_SLANT;
-  if (!slanted && !likely) return null;
+  if (!slanted && !showsDigits) return null;
 
   let image = fromPixels(photo);
-  if (likely && Math.max(photo.width, photo.height) <= SMALL_PHOTO_EDGE)
+  if (showsDigits && Math.max(photo.width, photo.height) <= SMALL_PHOTO_EDGE)
     image = image.resize(2 * photo.width);
   if (slanted) image = image.rotate(-angle, { background: 'white' });
-  return scan(await toGreyFile(likely ? image.sharpen({ sigma: 2, m1: 2, m2: 3 }) : image));
+  return scan(showsDigits ? image.sharpen({ sigma: 2, m1: 2, m2: 3 }) : image);
 }

@@ -13,10 +13,14 @@ const LEVELS = MEAN.map((mean, plane) =>
   Float32Array.from({ length: 256 }, (_, value) => (value / 255 - mean) / DEVIATION[plane]!),
 );
 
+/** Reused, since fresh memory of this size costs more than filling it. A process reads one photo at a time. */
+let spare = new Float32Array(0);
+
 /** The network takes its planes in blue, green, red order. */
 function toPlanes({ data, width, height }: Pixels): Float32Array {
   const area = width * height;
-  const planes = new Float32Array(3 * area);
+  if (spare.length < 3 * area) spare = new Float32Array(3 * area);
+  const planes = spare.subarray(0, 3 * area);
   const [blue, green, red] = LEVELS as [Float32Array, Float32Array, Float32Array];
   for (let index = 0; index < area; index++) {
     planes[index] = blue[data[3 * index + 2]!]!;

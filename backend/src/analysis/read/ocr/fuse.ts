@@ -1,4 +1,5 @@
 import { toAttributes, type Node } from '../onnx-format.ts';
+import { flattenUpscaling } from './flatten-upscaling.ts';
 import { GraphEditor } from './graph-editor.ts';
 
 /** A multiplication and an addition by single numbers. */
@@ -106,5 +107,7 @@ export function fuseLayers(file: Uint8Array): Uint8Array {
     const after = activation && rescaleAfter(graph, activation);
     if (after) foldIntoReaders(graph, activation, graph.dimsOf(conv.inputs[1])[0]!, after);
   }
+  const upscaling = graph.nodes.find(({ op }) => op === 'ConvTranspose');
+  if (upscaling) flattenUpscaling(graph, upscaling);
   return graph.serialize();
 }
