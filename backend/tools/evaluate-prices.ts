@@ -1,4 +1,4 @@
-// Scores the estimator on real sales. Each source is priced with a calibration fitted to the other sources.
+// Scores the estimator on real sales: as shipped, or with --hold-out, each source by a fit to the others.
 import { createEstimator } from '../src/analysis/estimate/estimator.ts';
 import { loadCatalog } from '../src/knowledge/catalog.ts';
 import { readArguments } from './prices/arguments.ts';
@@ -6,13 +6,12 @@ import { fitCalibration, observe } from './prices/fit.ts';
 import { groupBy } from './prices/listings.ts';
 import { score, type Outcome } from './prices/score.ts';
 
-const { sales, isEveryday } = readArguments('eval:prices');
+const { sales, isEveryday, holdOut } = readArguments('eval:prices');
 const catalog = loadCatalog();
-const observations = observe(sales.filter(isEveryday), catalog);
+const observations = holdOut ? observe(sales.filter(isEveryday), catalog) : [];
 
 const outcomes = [...groupBy(sales, ({ source }) => source)].flatMap(([source, own]) => {
   const others = observations.filter(({ sale }) => sale.source !== source);
-  // A file of one source is scored with the saved calibration.
   const estimate = createEstimator(catalog, others.length > 0 ? fitCalibration(others) : undefined);
   return own.map((sale) => ({ sale, estimate: estimate(sale) }));
 });

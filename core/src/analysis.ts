@@ -33,7 +33,7 @@ function isOrdered(range: { lowUsd: Usd; medianUsd: Usd; highUsd: Usd }): boolea
   return median.gte(range.lowUsd) && median.lte(range.highUsd);
 }
 
-/** What the item is and what it is worth. The fields with defaults are additions to the spec's. */
+/** What the item is and what it is worth. An answer may leave out the fields that have defaults. */
 export const appraisalSchema = z
   .object({
     title: z.string().min(1),

@@ -5,6 +5,7 @@ export interface SalesArguments {
   sales: Sale[];
   /** False for a collectors' market, whose sales are scored but would skew a fit for everyday goods. */
   isEveryday: (sale: Sale) => boolean;
+  holdOut: boolean;
 }
 
 function isFrom(sale: Sale, sources: string): boolean {
@@ -14,7 +15,11 @@ function isFrom(sale: Sale, sources: string): boolean {
 export function readArguments(command: string): SalesArguments {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { skip: { type: 'string', default: '' }, niche: { type: 'string', default: '' } },
+    options: {
+      skip: { type: 'string', default: '' },
+      niche: { type: 'string', default: '' },
+      'hold-out': { type: 'boolean', default: false },
+    },
   });
   const [file] = positionals;
   if (!file) {
@@ -27,5 +32,5 @@ export function readArguments(command: string): SalesArguments {
     console.error(`${file} holds no recent sales from the chosen sources.`);
     process.exit(1);
   }
-  return { sales, isEveryday };
+  return { sales, isEveryday, holdOut: values['hold-out'] };
 }

@@ -37,6 +37,30 @@ function brandOfLine({ line, isGuess, evidence }: LineChoice, seen: Observation)
   return known && { name: known.name, known, isGuess, evidence };
 }
 
+function vagueNoun(category: Category, brand: BrandChoice | null): string {
+  if (category.endsWith('clothing')) return 'clothing';
+  if (brand) return '';
+  return category === 'other' ? 'item' : CATEGORY_LABELS[category].toLowerCase();
+}
+
+/** With no type, a brand, a barcode, a label or the chosen category still makes it an item. */
+function describeVaguely(
+  seen: Observation,
+  scene: Scene,
+  brand: BrandChoice | null,
+): Pick<Kind, 'noun' | 'category'> | null {
+  const [clue] = findMarks(MARKS.clues, seen.prints);
+  const isLabel = scene === 'clothing label' && seen.prints.length > 0;
+  const isChosen = scene === 'item' && seen.chosenCategory !== 'other';
+  const isBranded = brand !== null && (!brand.isGuess || scene !== 'nothing');
+  if (!(clue || isLabel || isChosen || isBranded || seen.barcode)) return null;
+
+  const group = isLabel ? 'tops' : (clue?.groups[0] ?? [...(brand?.known?.makes.keys() ?? [])][0]);
+  const isDetected = seen.chosenCategory === 'other' && group !== undefined;
+  const category = isDetected ? plainTypeOf(group, seen.catalog).category : seen.chosenCategory;
+  return { noun: vagueNoun(category, brand), category };
+}
+
 /** Null where the photos show nothing that could be sold. */
 export function findKind(seen: Observation, thisYear: number): Kind | null {
   const byLook = scoreByLook(seen);
@@ -80,27 +104,6 @@ export function findKind(seen: Observation, thisYear: number): Kind | null {
     return { scene, type, noun: type.name, category: type.category, sureness, brand, line, evidence };
   }
 
-  const clues = findMarks(MARKS.clues, seen.prints);
-  const isChosen = seen.chosenCategory !== 'other' && scene === 'item';
-  const isLabel = scene === 'clothing label' && seen.prints.length > 0;
-  if (
-    !(brand && !(brand.isGuess && scene === 'nothing')) &&
-    !seen.barcode &&
-    clues.length === 0 &&
-    !isChosen &&
-    !isLabel
-  )
-    return null;
-
-  const group = clues[0]?.groups[0] ?? [...(brand?.known?.makes.keys() ?? [])][0];
-  const detected = isLabel ? 'modern_clothing' : group ? plainTypeOf(group, seen.catalog).category : 'other';
-  const category = seen.chosenCategory === 'other' ? detected : seen.chosenCategory;
-  const noun = category.endsWith('clothing')
-    ? 'clothing'
-    : brand
-      ? ''
-      : category === 'other'
-        ? 'item'
-        : CATEGORY_LABELS[category].toLowerCase();
-  return { scene, type: null, noun, category, sureness: 0, brand, line, evidence: null };
+  const vague = describeVaguely(seen, scene, brand);
+  return vague && { ...vague, scene, type: null, sureness: 0, brand, line, evidence: null };
 }
