@@ -5,6 +5,7 @@ import { appraisalSchema } from '@thrift/core';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { IMAGE_MODEL_FILE } from '../../test/image-model.ts';
+import { startMockVisionServer } from '../../test/mock-vision-server.ts';
 import { drawBarcode, drawGarment, drawTag, drawWall } from '../../test/photos.ts';
 import { loadSettings } from '../config/settings.ts';
 import { createAnalyzer } from './create-analyzer.ts';
@@ -154,4 +155,25 @@ it('starts without the image model, says so, and still reads a tag', async () =>
   expect(await analyzer.analyze(input, signal)).toMatchObject({ brand: 'Carhartt', confidence: 'low' });
   await analyzer.close();
   rmSync(modelDir, { recursive: true });
+});
+
+it("weighs a vision model's opinion, and answers without it once it is down", async () => {
+  const server = await startMockVisionServer();
+  const visionModel = { url: server.url, name: 'test-model' };
+  const analyzer = createAnalyzer({ ...settings, visionModel }, () => {});
+  const input = { photos: { item: garment, tag: await drawTag('PATAGONIA') }, category: 'other' };
+  await analyzer.ready;
+
+  const advised = await analyzer.analyze(input, signal);
+  expect(advised.brand).toBe('Patagonia');
+  expect(advised.evidence.join()).toContain("The vision model's opinion of the price");
+  // The model named a line that nothing in the photos shows.
+  expect(advised.title).not.toContain('Synchilla');
+  expect(server.requests[0].messages[0].content.at(-1).text).toContain('PATAGONIA');
+
+  await server.close();
+  const alone = await analyzer.analyze(input, signal);
+  expect(alone).toMatchObject({ brand: 'Patagonia', confidence: 'low' });
+  expect(alone.evidence.join()).toContain('The vision model gave no answer');
+  await analyzer.close();
 });
