@@ -1,10 +1,11 @@
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { isInCategory } from '../../knowledge/category.ts';
 import { describeYears } from '../../knowledge/era.ts';
 import { GROUPS, isKin, plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ProductLine } from '../../knowledge/schema.ts';
 import { termSchema, type Basis, type Calibration, type Term } from './calibration.ts';
-import { isAccessory, isInCategory } from './pick-type.ts';
+import { isAccessory } from './pick-type.ts';
 import type { RecognizedItem } from './recognize.ts';
 import { mean } from './statistics.ts';
 import {

@@ -1,10 +1,11 @@
 import type { Category } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { isInCategory } from '../../knowledge/category.ts';
 import { GROUPS, isKin, plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey, toWords, type PhraseMatch } from '../../knowledge/phrase-index.ts';
 import type { Brand, Group, ItemType, ProductLine, Subject } from '../../knowledge/schema.ts';
 import { best, covers, lengthOf, outermost, overlaps, type Mentions, type Span } from './mentions.ts';
-import { isAccessory, isInCategory, type PickedType } from './pick-type.ts';
+import { isAccessory, type PickedType } from './pick-type.ts';
 
 const LOOK_ALIKE_WORDS = new Set(['style', 'inspired', 'like', 'type', 'dupe', 'look']);
 

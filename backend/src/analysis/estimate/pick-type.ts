@@ -1,5 +1,6 @@
 import type { Category } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { isInCategory } from '../../knowledge/category.ts';
 import { GROUPS } from '../../knowledge/groups.ts';
 import { toKey } from '../../knowledge/phrase-index.ts';
 import type { Brand, ItemType, ProductLine } from '../../knowledge/schema.ts';
@@ -33,10 +34,6 @@ const POINTS = {
   inName: -4.5,
   usualType: 3.2,
 };
-
-export function isInCategory(type: ItemType, category: Category): boolean {
-  return type.category === (category === 'vintage_clothing' ? 'modern_clothing' : category);
-}
 
 export function isAccessory(type: ItemType): boolean {
   return ACCESSORY_TYPES.has(toKey(type.name));

@@ -1,5 +1,6 @@
 import type { Category, Condition } from '@thrift/core';
 import type { Catalog } from '../../knowledge/catalog.ts';
+import { categoryOf } from '../../knowledge/category.ts';
 import { describeYears, parseEra, type Years } from '../../knowledge/era.ts';
 import { plainTypeOf } from '../../knowledge/groups.ts';
 import { toKey, type PhraseMatch } from '../../knowledge/phrase-index.ts';
@@ -51,11 +52,6 @@ function yearsMade(sources: (Pick<Brand, 'firstYear' | 'lastYear'> | null)[]): Y
   const to = Math.min(...lasts);
   const from = Math.max(...firsts);
   return { from: firsts.length > 0 && from <= to ? from : null, to };
-}
-
-function categoryOf(chosen: Category, type: ItemType | null, isVintage: boolean): Category {
-  if (chosen !== 'other' || !type) return chosen;
-  return type.category === 'modern_clothing' && isVintage ? 'vintage_clothing' : type.category;
 }
 
 function identify(
@@ -143,7 +139,7 @@ export function recognize(
     subject,
     category: categoryOf(
       description.category,
-      type ?? (group && plainTypeOf(group, catalog)),
+      (type ?? (group && plainTypeOf(group, catalog)))?.category ?? 'other',
       describeYears(years, thisYear).isVintage,
     ),
     years,

@@ -1,5 +1,5 @@
-import type { Category } from '@thrift/core';
 import { ApiError } from '../../api-error.ts';
+import { categoryOf } from '../../knowledge/category.ts';
 import { describeYears } from '../../knowledge/era.ts';
 import { dateItem, readCoinYear } from './dating.ts';
 import { isTitled, readHeadline } from './headline.ts';
@@ -18,11 +18,6 @@ const NO_ITEM_MESSAGE =
 
 /** Below this probability of even the item's group, the answer is a guess. */
 const SURE_OF_TYPE = 0.5;
-
-function categoryOf(chosen: Category, detected: Category, isVintage: boolean): Category {
-  if (chosen !== 'other') return chosen;
-  return detected === 'modern_clothing' && isVintage ? 'vintage_clothing' : detected;
-}
 
 function suggestPhotos({ type, brand, scene }: Kind, seen: Observation): string[] {
   if (scene !== 'item') return ['Add a photo of the whole item, so that it can be told what it is.'];

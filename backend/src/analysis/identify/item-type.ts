@@ -1,4 +1,4 @@
-import type { Category } from '@thrift/core';
+import { isInCategory } from '../../knowledge/category.ts';
 import { GROUPS } from '../../knowledge/groups.ts';
 import { promptFor } from '../../knowledge/looks.ts';
 import { MARKS } from '../../knowledge/marks.ts';
@@ -24,10 +24,6 @@ const VOTES = {
 /** Without an image model every type starts here, and only votes can lift one. */
 const UNSEEN = -12;
 const SPECIFIC_ENOUGH = 0.45;
-
-function isInCategory(type: ItemType, category: Category): boolean {
-  return type.category === category.replace('vintage_', 'modern_');
-}
 
 /** How well the item photo matches each type, by the best of its descriptions. */
 export function scoreByLook({ catalog, looks, likeness: { item } }: Observation): Map<ItemType, number> {
