@@ -77,6 +77,12 @@ describe('the brand', () => {
     expect(scan({ sees: 'sweater', item: [['Panasonic', { x: 0.45 }]] }).brand).toBeNull();
   });
 
+  it('is only a guess where it follows from a title that is an everyday word', () => {
+    const { brand } = catalog.lines.get('Risk');
+    expect(scan({ sees: 'board game', item: ['#RISK'] })).toMatchObject({ brand, doubtful: true });
+    expect(scan({ sees: 'board game', item: ['#RISK', brand] })).toMatchObject({ brand, doubtful: false });
+  });
+
   it('follows from a model that needs no brand beside it', () => {
     expect(scan({ sees: 'handheld game console', item: ['#GAME BOY'] })).toMatchObject({
       brand: 'Nintendo',

@@ -32,9 +32,10 @@ const WRONG_YEAR_VOTE = -4;
 /** With no view of the item, the text must point this clearly at one type. */
 const NAMED_BY_TEXT = 0.025;
 
+/** "Game Boy" can only be Nintendo's, but "Risk" alone makes its usual maker no more than a guess. */
 function brandOfLine({ line, isGuess, evidence }: LineChoice, seen: Observation): BrandChoice | null {
   const known = line.brand ? lookUpBrand(line.brand, seen.catalog) : null;
-  return known && { name: known.name, known, isGuess, evidence };
+  return known && { name: known.name, known, isGuess: isGuess || !line.standsAlone, evidence };
 }
 
 function vagueNoun(category: Category, brand: BrandChoice | null): string {
